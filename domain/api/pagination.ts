@@ -1,0 +1,19 @@
+import { z } from 'zod';
+import { idSchema } from '../primitives';
+
+export const MAX_PAGE_SIZE = 200;
+
+export const pageQuerySchema = z.object({
+  limit: z.coerce.number<number>().int().min(1).max(MAX_PAGE_SIZE).default(50),
+  cursor: idSchema.optional(),
+});
+export type PageQuery = z.infer<typeof pageQuerySchema>;
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function createPageSchema<Item extends z.ZodType>(itemSchema: Item) {
+  return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
+}
