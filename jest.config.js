@@ -1,0 +1,46 @@
+const { createAppProject } = require('./__tests__/support/app/jest-project');
+
+/** Jest's CommonJS runtime can load these only after a transform. */
+const ESM_ONLY_PACKAGES = [
+  'p-limit',
+  'yocto-queue',
+  'request-filtering-agent',
+  'temporal-polyfill',
+  'temporal-spec',
+  'temporal-utils',
+  'uuid',
+];
+
+function selectTests(displayName, directories) {
+  return {
+    displayName,
+    testMatch: directories.map((directory) => `<rootDir>/__tests__/${directory}/**/*.test.ts?(x)`),
+    modulePathIgnorePatterns: ['<rootDir>/(functions/dist|dist|\\.cache|\\.dev-data)/'],
+  };
+}
+
+function createNodeProject(displayName, directories) {
+  return {
+    testEnvironment: 'node',
+    transform: { '\\.(tsx?|m?js)$': '<rootDir>/__tests__/support/esbuild-transformer.js' },
+    transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY_PACKAGES.join('|')})/)`],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+    ...selectTests(displayName, directories),
+  };
+}
+
+/** @type {import('jest').Config} */
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createNodeProject('unit', ['unit']),
+    createNodeProject('integration', ['integration', 'rules']),
+    createNodeProject('dev-stack', ['dev-stack']),
+    createNodeProject('browser', ['browser']),
+    createNodeProject('interop', ['interop']),
+    ...['ios', 'android'].map((platform) => ({
+      ...createAppProject(platform),
+      ...selectTests(platform, ['components', 'acceptance']),
+    })),
+  ],
+};
