@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { useAppTheme } from '@/lib/theme/theme';
+import { spacing } from '@/lib/theme/tokens';
+
+export interface ScreenBodyProps {
+  children?: ReactNode;
+  /** Pinned between the header and the content. */
+  banner?: ReactNode;
+  /** Pass false when the content is a list that scrolls by itself. It then has no padding. */
+  isScrollable?: boolean;
+  onRefresh?: () => void;
+  isRefreshing?: boolean;
+}
+
+export function ScreenBody({
+  children,
+  banner,
+  isScrollable = true,
+  onRefresh,
+  isRefreshing = false,
+  bottomInset = 0,
+}: ScreenBodyProps & { bottomInset?: number }) {
+  const { colors } = useAppTheme();
+  return (
+    <>
+      <View style={styles.banner}>{banner}</View>
+      {isScrollable ? (
+        <ScrollView
+          style={styles.body}
+          contentContainerStyle={[styles.content, { paddingBottom: spacing.xl + bottomInset }]}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={
+            onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={onRefresh} tintColor={colors.textMuted} />
+          }
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.body, { paddingBottom: bottomInset }]}>{children}</View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: spacing.lg, gap: spacing.sm },
+  body: { flex: 1 },
+  content: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+});

@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppTheme } from '@/lib/theme/theme';
+import { createThemedStyles } from '@/lib/theme/themed-styles';
+import { MIN_TOUCH_TARGET, spacing } from '@/lib/theme/tokens';
+import type { Tone } from '@/lib/theme/tones';
+import { IconButton } from './IconButton';
+import { Row } from './Layout';
+import { ScreenBody, type ScreenBodyProps } from './ScreenBody';
+import { ScreenFrame } from './ScreenFrame';
+import { Text } from './Text';
+
+const LEADING_BUTTONS = {
+  back: { icon: 'chevron-left', label: 'Back' },
+  close: { icon: 'close', label: 'Close' },
+} as const;
+
+export interface StackScreenProps extends ScreenBodyProps {
+  title?: string;
+  leading?: keyof typeof LEADING_BUTTONS | 'none';
+  /** Replaces the default, which pops the screen. */
+  onBack?: () => void;
+  actions?: ReactNode;
+  /** Pinned above the keyboard and the home bar. Holds the primary action. */
+  footer?: ReactNode;
+  /** Colours the top of the screen. */
+  tone?: Tone;
+}
+
+export function StackScreen({
+  title,
+  leading = 'back',
+  onBack,
+  actions,
+  footer,
+  tone,
+  ...bodyProps
+}: StackScreenProps) {
+  const styles = useStyles();
+  const { tones } = useAppTheme();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <ScreenFrame gradientColor={tone && tones[tone].header}>
+      <Row gap="xs" style={styles.header}>
+        <Row style={styles.side}>{leading !== 'none' && <LeadingButton kind={leading} onPress={onBack} />}</Row>
+        {title !== undefined && (
+          <Text variant="heading" role="heading" align="center" numberOfLines={2} style={styles.title}>
+            {title}
+          </Text>
+        )}
+        <Row gap="xs" justify="flex-end" style={styles.side}>
+          {actions}
+        </Row>
+      </Row>
+      <ScreenBody {...bodyProps} bottomInset={footer ? 0 : bottom} />
+      {footer ? <View style={[styles.footer, { paddingBottom: Math.max(bottom, spacing.md) }]}>{footer}</View> : null}
+    </ScreenFrame>
+  );
+}
+
+function LeadingButton({ kind, onPress }: { kind: keyof typeof LEADING_BUTTONS; onPress?: () => void }) {
+  const navigation = useNavigation();
+  return <IconButton {...LEADING_BUTTONS[kind]} onPress={onPress ?? navigation.goBack} />;
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  header: { minHeight: 52, paddingHorizontal: spacing.xs },
+  side: { flexGrow: 1, minWidth: MIN_TOUCH_TARGET },
+  title: { flexShrink: 1 },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.card,
+  },
+}));
