@@ -1,0 +1,1 @@
+export const createMockLogger = () => ({ info: jest.fn(), warn: jest.fn(), error: jest.fn() });
