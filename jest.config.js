@@ -32,12 +32,14 @@ function createNodeProject(displayName, directories) {
 /** @type {import('jest').Config} */
 module.exports = {
   testTimeout: 60_000,
+  reporters: ['default', '<rootDir>/__tests__/support/count-reporter.js'],
   projects: [
     createNodeProject('unit', ['unit']),
     createNodeProject('integration', ['integration', 'rules']),
     createNodeProject('dev-stack', ['dev-stack']),
     createNodeProject('browser', ['browser']),
     createNodeProject('interop', ['interop']),
+    createNodeProject('production', ['production']),
     ...['ios', 'android'].map((platform) => ({
       ...createAppProject(platform),
       ...selectTests(platform, ['components', 'acceptance']),
