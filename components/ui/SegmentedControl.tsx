@@ -1,5 +1,5 @@
-import { selectionAsync } from 'expo-haptics';
 import { ScrollView, View } from 'react-native';
+import { playHaptic } from '@/lib/haptics';
 import { createThemedStyles } from '@/lib/theme/themed-styles';
 import { MIN_TOUCH_TARGET, radii, spacing } from '@/lib/theme/tokens';
 import type { SingleChoiceProps } from './choice';
@@ -16,7 +16,7 @@ export function SegmentedControl<Value extends string | number>({
   const styles = useStyles();
 
   function selectValue(selectedValue: Value) {
-    void selectionAsync();
+    playHaptic('selection');
     onChange(selectedValue);
   }
 

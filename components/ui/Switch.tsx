@@ -1,7 +1,7 @@
-import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { playHaptic } from '@/lib/haptics';
 import { createThemedStyles } from '@/lib/theme/themed-styles';
 import { DISABLED_OPACITY, MIN_TOUCH_TARGET, motion, radii } from '@/lib/theme/tokens';
 import { Touchable } from './Touchable';
@@ -23,7 +23,7 @@ export function Switch({ label, value, onValueChange, isDisabled, accessibilityH
   const styles = useStyles();
 
   function toggleValue() {
-    void impactAsync(ImpactFeedbackStyle.Light);
+    playHaptic('light');
     onValueChange(!value);
   }
 

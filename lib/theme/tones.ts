@@ -27,7 +27,7 @@ export function createTones(scheme: 'light' | 'dark', palette: Palette) {
       tint: mixColors(accent, tintBase, 0.08),
       pill: mixColors(accent, palette.card, 0.12),
       border: mixColors(accent, palette.card, 0.19),
-      header: mixColors(fill, palette.background, scheme === 'dark' ? 0.5 : 0.24),
+      header: mixColors(fill, palette.background, scheme === 'dark' ? 0.45 : 0.24),
       glow: `${accent}40`,
     };
   }
