@@ -1,0 +1,12 @@
+import type { Feature } from '@/app/navigation/stack';
+
+export type AccountsParamList = {
+  Settings: undefined;
+  Profile: undefined;
+  Passkeys: undefined;
+  Plan: undefined;
+};
+
+export const accountsFeature: Feature = {
+  screens: [],
+};

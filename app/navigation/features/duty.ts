@@ -1,0 +1,7 @@
+import type { Feature } from '@/app/navigation/stack';
+
+export type DutyParamList = {};
+
+export const dutyFeature: Feature = {
+  screens: [],
+};

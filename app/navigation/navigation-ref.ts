@@ -1,0 +1,5 @@
+import { createNavigationContainerRef } from '@react-navigation/native';
+import type { RootStackParamList } from './routes';
+
+/** The signed-in navigation container, for code outside the component tree. */
+export const navigationRef = createNavigationContainerRef<RootStackParamList>();

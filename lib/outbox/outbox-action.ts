@@ -1,0 +1,31 @@
+import type { ActionPayloads } from './action-handlers';
+
+export type ActionType = keyof ActionPayloads;
+
+/**
+ * - `sending`: under way, or queued behind an action that is.
+ * - `waiting`: the queue's last attempt failed, or the action was restored at launch.
+ * - `sent`: applied by the server. It stays for a moment, so that overlays last until the listeners catch up.
+ * - `rejected`: refused by the server, and kept for a handler with `keepsRejected`.
+ */
+type ActionStatus = 'sending' | 'waiting' | 'sent' | 'rejected';
+
+/** A union that `type` discriminates. `id` is also the idempotency key. */
+export type OutboxAction<Type extends ActionType = ActionType> = {
+  [T in Type]: {
+    id: string;
+    type: T;
+    payload: ActionPayloads[T];
+    createdAt: Date;
+    attempts: number;
+    status: ActionStatus;
+  };
+}[Type];
+
+export function isQueued({ status }: OutboxAction): boolean {
+  return status === 'sending' || status === 'waiting';
+}
+
+export function getActionAlertId({ payload }: OutboxAction): string | null {
+  return 'alertId' in payload ? payload.alertId : null;
+}
