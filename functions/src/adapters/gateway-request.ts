@@ -31,11 +31,11 @@ export async function postToGateway(
     const response = await fetch(url, { method: 'POST', headers: requestHeaders, body, signal, redirect: 'manual' });
     const responseBody = await response.text();
     if (response.ok) return { status: 'answered', body: responseBody };
-    logger.warn('Gateway returned an error status', { channel, httpStatus: response.status });
+    logger.warn('gateway returned an error status', { channel, httpStatus: response.status });
     return { status: 'failed', failure: classifyHttpStatus(response.status) };
   } catch {
     const failure = signal.aborted ? 'gateway_timeout' : 'gateway_error';
-    logger.warn('Gateway did not respond', { channel, failure });
+    logger.warn('gateway did not respond', { channel, failure });
     return { status: 'failed', failure };
   }
 }

@@ -42,14 +42,14 @@ export function createGorushPushSender({ iosBundleId, ...gateway }: PushGatewayC
 
       const { data: report } = gorushResponseSchema.safeParse(parseJson(response.body));
       if (!report) {
-        logger.warn('Push gateway response is not in the gorush format');
+        logger.warn('push gateway response is not in the gorush format');
         return { status: 'failed', failure: 'gateway_error' };
       }
       if (report.counts === 0) return { status: 'failed', failure: 'not_configured' };
 
       const failedPush = report.logs?.find(({ type }) => type === 'failed-push');
       if (!failedPush) return { status: 'sent' };
-      logger.warn('Push provider returned an error', { platform, error: failedPush.error.replaceAll(pushToken, '…') });
+      logger.warn('push provider returned an error', { platform, error: failedPush.error.replaceAll(pushToken, '…') });
       return { status: 'failed', failure: classifyProviderError(failedPush.error) };
     },
   };

@@ -12,7 +12,6 @@ export interface S3Config {
 
 /** Longer than a gateway's timeout, since one request transfers up to 10 MB. */
 const STORE_TIMEOUT_MS = 8000;
-const RETRY_COUNT = 2;
 
 async function readErrorCode(response: Response): Promise<string> {
   return /<Code>(\w+)<\/Code>/.exec(await response.text())?.[1] ?? 'no error code';
@@ -23,12 +22,17 @@ export function createS3ObjectStore({
   timeoutMs = STORE_TIMEOUT_MS,
   ...credentials
 }: S3Config): ObjectStore {
-  const client = new AwsClient({ ...credentials, service: 's3', retries: RETRY_COUNT });
+  const client = new AwsClient({ ...credentials, service: 's3' });
 
   /** Resolves with null when `key` does not exist. A missing bucket is an error. */
   async function requestObject(method: string, key: string, init: RequestInit = {}): Promise<Uint8Array | null> {
     const url = `${bucketUrl.replace(/\/$/, '')}/${key.split('/').map(encodeURIComponent).join('/')}`;
-    const response = await client.fetch(url, { ...init, method, signal: AbortSignal.timeout(timeoutMs) });
+    const signal = AbortSignal.timeout(timeoutMs);
+    // Not client.fetch: it passes the signal through an intermediate Request, whose garbage collection drops it.
+    const sendRequest = async () => fetch(await client.sign(url, { ...init, method }), { signal });
+    const firstResponse = await sendRequest();
+    // S3 expects its clients to retry a server error.
+    const response = firstResponse.status >= 500 ? await sendRequest() : firstResponse;
     if (response.ok) return new Uint8Array(await response.arrayBuffer());
     const errorCode = await readErrorCode(response);
     if (errorCode === 'NoSuchKey') return null;

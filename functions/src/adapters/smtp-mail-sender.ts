@@ -45,7 +45,7 @@ export function createSmtpMailSender(
       return { status: 'sent' };
     } catch (error) {
       const smtpError = smtpErrorSchema.parse(error);
-      logger.warn('Mail server did not accept a message', smtpError);
+      logger.warn('mail server did not accept a message', smtpError);
       return { status: 'failed', failure: classifySmtpError(smtpError) };
     }
   }
