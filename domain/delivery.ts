@@ -9,6 +9,8 @@ export const deliveryReasonSchema = z.enum([
   'severity_raised',
   'assignment',
   'reminder',
+  /** Tells managers that the last repeat has passed. */
+  'exhausted',
 ]);
 export type DeliveryReason = z.infer<typeof deliveryReasonSchema>;
 

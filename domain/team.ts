@@ -17,6 +17,8 @@ export const teamSchema = z.object({
   escalationPolicy: escalationPolicySchema,
   categories: z.array(alertCategorySchema),
   templates: z.array(alertTemplateSchema),
+  /** Lets alert changes skip outbound webhooks without a read. */
+  hasOutboundWebhooks: z.boolean(),
   createdAt: dateTimeSchema,
 });
 export type Team = z.infer<typeof teamSchema>;

@@ -1,11 +1,13 @@
 import { z } from 'zod';
-import { idSchema } from '../primitives';
 
 export const MAX_PAGE_SIZE = 200;
 
 export const pageQuerySchema = z.object({
   limit: z.coerce.number<number>().int().min(1).max(MAX_PAGE_SIZE).default(50),
-  cursor: idSchema.optional(),
+  cursor: z
+    .string()
+    .regex(/^[A-Za-z0-9][\w-]{0,511}$/, 'This is not a valid cursor')
+    .optional(),
 });
 export type PageQuery = z.infer<typeof pageQuerySchema>;
 

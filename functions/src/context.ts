@@ -38,6 +38,8 @@ export interface Network {
   allowedPrivateAddresses: string[];
   /** Downloads the PEM chain that signs Alexa requests. The caller has validated `url`. */
   loadCertificateChain(url: string): Promise<string>;
+  /** PEM roots that an Alexa certificate chain must lead to. Node's bundled roots if absent. */
+  rootCertificates?: readonly string[];
 }
 
 /** Everything that server code takes from outside. Each entry point builds its own. */

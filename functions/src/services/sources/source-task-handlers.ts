@@ -1,0 +1,3 @@
+import type { TaskHandler } from '../../tasks/task';
+
+export const sourceTaskHandlers: TaskHandler[] = [];
