@@ -8,18 +8,17 @@ const TOP_DIRECTORIES = 'app components hooks lib domain functions smtp-relay de
 
 const NODE_AND_SERVER_PACKAGES = { regex: '^(node:|firebase-(admin|functions))', message: 'This runs on the phone.' };
 const APP_PACKAGES = { regex: '^(@?react|@?expo|firebase(/|$))', message: 'This package belongs to the app.' };
-const PARENT_PATHS = { regex: '^\\.\\./', message: 'Import through @/, except siblings.' };
 
 /** Lets `files` import only `allowedDirectories`, and no package that matches `bannedPatterns`. */
 function restrictImports(files, allowedDirectories, bannedPatterns) {
   const bannedDirectories = TOP_DIRECTORIES.filter((directory) => !allowedDirectories.includes(directory));
   const boundary = {
-    regex: `^@/(${bannedDirectories.join('|')})(/|$)`,
+    regex: `^(@/|(\\.\\./)+)(${bannedDirectories.join('|')})(/|$)`,
     message: `This layer may import only: ${allowedDirectories.join(', ')}.`,
   };
   return {
     files,
-    rules: { 'no-restricted-imports': ['error', { patterns: [boundary, PARENT_PATHS, ...bannedPatterns] }] },
+    rules: { 'no-restricted-imports': ['error', { patterns: [boundary, ...bannedPatterns] }] },
   };
 }
 
@@ -75,7 +74,7 @@ module.exports = defineConfig([
   restrictImports(
     ['components/ui/**'],
     ['components', 'lib'],
-    [NODE_AND_SERVER_PACKAGES, { regex: '^@/components/(?!ui)', message: 'A primitive imports no feature.' }],
+    [NODE_AND_SERVER_PACKAGES, { regex: '^(@/components/(?!ui)|\\.\\./)', message: 'A primitive imports no feature.' }],
   ),
   restrictImports(['hooks/**'], ['hooks', 'lib', 'domain'], [NODE_AND_SERVER_PACKAGES]),
   restrictImports(['lib/**'], ['lib', 'domain'], [NODE_AND_SERVER_PACKAGES]),
