@@ -2,7 +2,6 @@ const MEGABYTE = 1024 * 1024;
 
 export const MAX_WEBHOOK_BYTES = MEGABYTE;
 export const MAX_MAIL_BYTES = 25 * MEGABYTE;
-export const MAX_MAIL_AUDIO_BYTES = 10 * MEGABYTE;
 export const MAX_MAIL_AUDIO_COUNT = 5;
 export const MAX_NESTING_DEPTH = 32;
 export const MAX_EVENTS_PER_REQUEST = 500;

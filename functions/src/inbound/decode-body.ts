@@ -1,5 +1,5 @@
 import { isUtf8 } from 'node:buffer';
-import { MAX_WEBHOOK_BYTES, type Refusal } from '@/domain/inbound-limits';
+import type { Refusal } from '@/domain/inbound-limits';
 import { isJsonObject } from '@/domain/json-fields';
 import { TEXT_KEYS, TITLE_KEYS } from './formats/generic';
 import { parseBoundedJson, parseJsonOrText } from './bounded-json';
@@ -51,7 +51,6 @@ function toFormPayload(entries: FormEntry[]): unknown {
  * boundary of a multipart form.
  */
 export async function decodeBody(bytes: Uint8Array, contentType = ''): Promise<DecodeResult> {
-  if (bytes.length > MAX_WEBHOOK_BYTES) return { status: 'refused', code: 'body_too_large' };
   const text = decodeText(bytes).trim();
 
   const json = parseBoundedJson(text);

@@ -21,7 +21,8 @@ export interface MailContent {
 
 function convertHtml(html: string): string {
   // Inline images are removed first, so that they do not push the text past the length limit.
-  return convert(html.replace(/data:[\w/+.-]{1,50};base64,[\w+/=\s]*/g, '').slice(0, MAX_HTML_LENGTH), {
+  const markup = html.replace(/data:[\w/+.-]{1,50};base64,[\w+/=\s]*/g, '').slice(0, MAX_HTML_LENGTH);
+  const text = convert(markup, {
     wordwrap: false,
     limits: { maxDepth: MAX_HTML_DEPTH },
     selectors: [
@@ -34,6 +35,10 @@ function convertHtml(html: string): string {
       ...['h1', 'h2', 'h3', 'h4', 'h5', 'h6'].map((selector) => ({ selector, options: { uppercase: false } })),
     ],
   });
+  return text
+    .split('\n')
+    .map((line) => line.trimEnd())
+    .join('\n');
 }
 
 function toFile({ filename, mimeType, content }: Attachment): MailFile {

@@ -1,9 +1,11 @@
 import { createHash } from 'node:crypto';
 import PostalMime, { type Email } from 'postal-mime';
-import type { AlertParam } from '@/domain/alert';
+import { type AlertParam, MAX_PARAM_KEY_LENGTH } from '@/domain/alert';
 import type { TriggerEvent } from '@/domain/inbound-event';
-import { formatMegabytes, MAX_MAIL_AUDIO_BYTES, MAX_MAIL_AUDIO_COUNT, type Refusal } from '@/domain/inbound-limits';
+import { formatMegabytes, MAX_MAIL_AUDIO_COUNT, type Refusal } from '@/domain/inbound-limits';
 import { listJsonFields } from '@/domain/json-fields';
+import { MAX_MEDIA_BYTES } from '@/domain/media';
+import { truncateText } from '@/domain/text';
 import { detectMediaType } from '../../services/media/media-type';
 import { isAutomaticReply } from './automatic-reply';
 import { type MailContent, type MailFile, readMailContent } from './mail-content';
@@ -13,7 +15,7 @@ export type MailResult =
 
 /** The alert's note about an audio file that it does not have. */
 export function createSkippedFileParam(file: MailFile, reason: string): AlertParam {
-  return { key: `Skipped ${file.name || 'audio'}`, value: reason };
+  return { key: truncateText(`Skipped ${file.name || 'audio'}`, MAX_PARAM_KEY_LENGTH), value: reason };
 }
 
 /** A file is an mp3 by its content, under any name and MIME label. Other files are ignored. */
@@ -24,8 +26,8 @@ function selectAudioFiles(files: readonly MailFile[]): { audioFiles: MailFile[];
     const sizeBytes = file.bytes.length;
     if (detectMediaType(file.bytes)?.kind !== 'audio') {
       if (/\.mp3$/i.test(file.name)) notes.push(createSkippedFileParam(file, 'The file is not mp3 audio.'));
-    } else if (sizeBytes > MAX_MAIL_AUDIO_BYTES) {
-      const reason = `${formatMegabytes(sizeBytes)} is over the limit of ${formatMegabytes(MAX_MAIL_AUDIO_BYTES)}.`;
+    } else if (sizeBytes > MAX_MEDIA_BYTES) {
+      const reason = `${formatMegabytes(sizeBytes)} is over the limit of ${formatMegabytes(MAX_MEDIA_BYTES)}.`;
       notes.push(createSkippedFileParam(file, reason));
     } else if (audioFiles.length === MAX_MAIL_AUDIO_COUNT) {
       notes.push(createSkippedFileParam(file, `An alert takes at most ${MAX_MAIL_AUDIO_COUNT} audio files.`));
