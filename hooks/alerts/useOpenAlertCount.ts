@@ -1,3 +1,5 @@
+import { useOpenAlerts } from './useOpenAlerts';
+
 export function useOpenAlertCount(): number {
-  return 0;
+  return useOpenAlerts().alerts?.length ?? 0;
 }

@@ -1,11 +1,4 @@
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count} ${count === 1 ? singular : plural}`;
-}
-
-/** "Ana", "Ana and Ben", "Ana, Ben and Mara". Hermes has no `Intl.ListFormat`. */
-export function formatList(items: readonly string[]): string {
-  return items.length <= 1 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
-}
+export { formatCount, formatList } from '@/domain/text';
 
 export function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);

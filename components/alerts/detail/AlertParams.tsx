@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, Card, Row, Text } from '@/components/ui';
+import type { Alert } from '@/domain/alert';
+import { spacing } from '@/lib/theme/tokens';
+import { LinkedText } from './LinkedText';
+
+const COLLAPSED_PARAM_COUNT = 6;
+
+export function AlertParams({ alert: { category, params } }: { alert: Alert }) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const rows = [
+    { key: 'Category', value: category },
+    ...(isExpanded ? params : params.slice(0, COLLAPSED_PARAM_COUNT)),
+  ];
+  return (
+    <Card>
+      {rows.map(({ key, value }, index) => (
+        <Row key={index} justify="space-between" align="flex-start" isWrapping style={styles.row}>
+          <Text variant="bodySmall" color="textMuted">
+            {key}
+          </Text>
+          <LinkedText text={value} variant="label" />
+        </Row>
+      ))}
+      {params.length > COLLAPSED_PARAM_COUNT && (
+        <Button
+          label={isExpanded ? 'Show fewer' : `Show all ${params.length} parameters`}
+          variant="text"
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ row: { columnGap: spacing.lg, rowGap: 0 } });

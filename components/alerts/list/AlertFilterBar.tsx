@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { Chip, Column, IconButton, Row, SearchField, SegmentedControl } from '@/components/ui';
+import { SEVERITIES, SEVERITY_LABELS } from '@/domain/severity';
+import { type AlertFilter, EMPTY_FILTER, hasLocalCriteria } from '@/lib/alerts/alert-filter';
+
+const STATUS_OPTIONS = [
+  { value: 'open', label: 'Open' },
+  { value: 'acknowledged', label: 'Acknowledged' },
+  { value: 'closed', label: 'Closed' },
+  { value: 'all', label: 'All' },
+] as const;
+
+const DESCENDING_SEVERITIES = [...SEVERITIES].reverse();
+
+export function AlertFilterBar({ filter, onChange }: { filter: AlertFilter; onChange: (filter: AlertFilter) => void }) {
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+  // A criterion is never active while its control is hidden.
+  const isExpanded = isSearchOpen || filter.severity !== null || hasLocalCriteria(filter);
+
+  function toggleSearch() {
+    setIsSearchOpen(!isExpanded);
+    if (isExpanded) onChange({ ...EMPTY_FILTER, status: filter.status });
+  }
+
+  function changeCriteria(criteria: Partial<AlertFilter>) {
+    setIsSearchOpen(true);
+    onChange({ ...filter, ...criteria });
+  }
+
+  return (
+    <Column gap="sm">
+      <Row>
+        <Column isFlexible>
+          <SegmentedControl
+            label="Status"
+            options={STATUS_OPTIONS}
+            value={filter.status}
+            onChange={(status) => onChange({ ...filter, status })}
+          />
+        </Column>
+        <IconButton
+          icon={isExpanded ? 'close' : 'magnify'}
+          label={isExpanded ? 'Close search' : 'Search and filter'}
+          variant="muted"
+          shape="square"
+          onPress={toggleSearch}
+        />
+      </Row>
+      {isExpanded && (
+        <>
+          <SearchField
+            label="Search alerts"
+            value={filter.searchText}
+            onChangeText={(searchText) => changeCriteria({ searchText })}
+          />
+          <Row isWrapping>
+            <Chip
+              label="Mine"
+              icon="account"
+              isSelected={filter.isMineOnly}
+              onPress={() => changeCriteria({ isMineOnly: !filter.isMineOnly })}
+            />
+            {DESCENDING_SEVERITIES.map((severity) => (
+              <Chip
+                key={severity}
+                label={SEVERITY_LABELS[severity]}
+                isSelected={filter.severity === severity}
+                onPress={() => changeCriteria({ severity: filter.severity === severity ? null : severity })}
+              />
+            ))}
+          </Row>
+        </>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,14 @@
+import { IconTile, type IconName } from '@/components/ui';
+import type { Alert } from '@/domain/alert';
+import type { Severity } from '@/domain/severity';
+import { useSession } from '@/hooks/session/useSession';
+
+const SEVERITY_ICONS: Record<Severity, IconName> = { info: 'information', major: 'alert', critical: 'alert-octagon' };
+
+/** The icon of the alert's category, or of its severity if the team has no such category. */
+export function AlertIcon({ alert, isPulsing }: { alert: Alert; isPulsing: boolean }) {
+  const category = useSession().team.categories.find(({ name }) => name.toLowerCase() === alert.category.toLowerCase());
+  return (
+    <IconTile icon={category?.icon ?? SEVERITY_ICONS[alert.severity]} tone={alert.severity} isPulsing={isPulsing} />
+  );
+}

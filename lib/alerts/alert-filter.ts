@@ -1,0 +1,54 @@
+import { type Alert, type AlertStatus, getAlertOwnerId } from '@/domain/alert';
+import type { Severity } from '@/domain/severity';
+
+export interface AlertFilter {
+  status: AlertStatus | 'all';
+  severity: Severity | null;
+  isMineOnly: boolean;
+  searchText: string;
+}
+
+export const EMPTY_FILTER: AlertFilter = { status: 'all', severity: null, isMineOnly: false, searchText: '' };
+export const OPEN_FILTER: AlertFilter = { ...EMPTY_FILTER, status: 'open' };
+export const OPEN_CRITICAL_FILTER: AlertFilter = { ...OPEN_FILTER, severity: 'critical' };
+
+/** A readiness test concerns only the member who asked for it. */
+export function isVisibleTo(alert: Alert, userId: string): boolean {
+  return alert.testUserId === null || alert.testUserId === userId;
+}
+
+/** True if the filter has a part that Firestore cannot evaluate, and that therefore covers only the loaded alerts. */
+export function hasLocalCriteria(filter: AlertFilter): boolean {
+  return filter.isMineOnly || filter.searchText.trim() !== '';
+}
+
+export function filterAlerts(alerts: readonly Alert[], filter: AlertFilter, userId: string): Alert[] {
+  const searchTerms = normalizeText(filter.searchText).split(/\s+/).filter(Boolean);
+  return alerts.filter(
+    (alert) =>
+      isVisibleTo(alert, userId) &&
+      (filter.status === 'all' || alert.status === filter.status) &&
+      (filter.severity === null || alert.severity === filter.severity) &&
+      (!filter.isMineOnly || getAlertOwnerId(alert) === userId) &&
+      (searchTerms.length === 0 || containsTerms(alert, searchTerms)),
+  );
+}
+
+/** Returns the union of `lists`, newest first. For a repeated id the last list wins. */
+export function mergeAlerts(...lists: (readonly Alert[] | undefined)[]): Alert[] {
+  const alertsById = new Map(lists.flatMap((list) => list ?? []).map((alert) => [alert.id, alert]));
+  return [...alertsById.values()].sort((a, b) => b.createdAt.getTime() - a.createdAt.getTime());
+}
+
+function containsTerms({ title, text, sourceName, category, params }: Alert, terms: string[]): boolean {
+  const content = normalizeText([title, text, sourceName, category, ...params.map(({ value }) => value)].join('\n'));
+  return terms.every((term) => content.includes(term));
+}
+
+/** Removes case and diacritics. */
+function normalizeText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
