@@ -1,13 +1,14 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { membersCollection } from '@/domain/collections';
-import { DAY_MS } from '@/domain/primitives';
+import { getShiftsCollection, membersCollection } from '@/domain/collections';
+import { DAY_MS, HOUR_MS } from '@/domain/primitives';
 import type { ServerContext } from '@/functions/src/context';
 import { runTransaction } from '@/functions/src/db/run-transaction';
 import { storeMedia } from '@/functions/src/services/media/store-media';
 import { formatWebhookUrl } from '@/functions/src/services/sources/source-credentials';
 import { createAlertSteps } from './alert-steps';
 import { COLD_STORE_SCRIPT, createBoilerScript, FILTER_SCRIPT, GATE_SCRIPT, HISTORIAN_SCRIPT } from './current-alerts';
+import { createDemoShifts } from './demo-shifts';
 import { createDemoTeam } from './demo-team';
 import { PAST_ALERT_SCRIPTS } from './past-alerts';
 import { createPastContext, replayTimeline } from './timeline';
@@ -30,8 +31,9 @@ export async function seedDemoTeam(context: ServerContext) {
   const alertSteps = [boiler, coldStore, historian, gate, filter, ...pastAlerts].flatMap(({ steps }) => steps);
 
   await runTransaction(context, (transaction) => {
+    for (const shift of createDemoShifts(team, now)) transaction.create(getShiftsCollection(team.teamId), shift);
     for (const { id } of [team.members.ana, team.members.jonas]) {
-      transaction.update(membersCollection, id, { onDuty: true, onDutySince: now });
+      transaction.update(membersCollection, id, { onDuty: true, onDutySince: new Date(now.getTime() - 3.5 * HOUR_MS) });
     }
   });
   await replayTimeline(context, now, alertSteps);

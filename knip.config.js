@@ -1,0 +1,27 @@
+const workspacePackages = [require('./functions/package.json'), require('./smtp-relay/package.json')];
+
+/** @type {import('knip').KnipConfig} */
+module.exports = {
+  workspaces: {
+    '.': {
+      entry: [
+        'dev/app/index.ts',
+        'dev/*.config.js',
+        'dev/console/public/console.js',
+        'dev/functions/index.ts',
+        'dev/screenshots/scenarios/*.ts',
+        '__tests__/**/*.test.{ts,tsx}',
+        '__tests__/support/**/*.js',
+      ],
+      ignoreDependencies: [
+        // Tests and dev/ run the server code, and must share its copy of each package.
+        ...workspacePackages.flatMap(({ dependencies }) => Object.keys(dependencies)),
+        // Jest depends on it.
+        'babel-jest',
+      ],
+    },
+    functions: { entry: ['src/index.ts'] },
+    'smtp-relay': {},
+  },
+  ignoreExportsUsedInFile: true,
+};
