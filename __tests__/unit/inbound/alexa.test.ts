@@ -1,10 +1,5 @@
-import {
-  createAlexaPayload,
-  createCertificate,
-  createIntentRequest,
-  signAlexaRequest,
-  type TestCertificate,
-} from '@/__tests__/support/inbound/alexa-fixtures';
+import { createAlexaPayload, createIntentRequest, signAlexaRequest } from '@/__tests__/support/inbound/alexa-fixtures';
+import { createCertificate, type TestCertificate } from '@/__tests__/support/inbound/certificates';
 import { parseAlexaRequest } from '@/functions/src/inbound/alexa/parse-alexa';
 import { type AlexaRequest, verifyAlexaRequest } from '@/functions/src/inbound/alexa/verify-alexa';
 
