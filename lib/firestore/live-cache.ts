@@ -22,8 +22,12 @@ export function createLiveCache(listen: Listen, userStorage: KeyValueStorage): L
       (result) => result.isInUse && result.request.collection.path === request.collection.path,
     );
     if (request.documentId === undefined) {
-      const sibling = siblings.find((result) => getUnlimitedKey(result.request) === getUnlimitedKey(request));
-      return sibling?.getState().documents?.slice(0, request.limit);
+      const [longestResult] = siblings
+        .filter((result) => getUnlimitedKey(result.request) === getUnlimitedKey(request))
+        .map((result) => result.getState().documents)
+        .filter((documents) => documents !== undefined)
+        .sort((a, b) => b.length - a.length);
+      return longestResult?.slice(0, request.limit);
     }
     const document = siblings
       .flatMap((result) => result.getState().documents ?? [])
