@@ -1,0 +1,17 @@
+const resolveReactNative = require('@react-native/jest-preset/jest/resolver');
+const resolveWorklets = require('react-native-worklets/jest/resolver');
+
+const FIREBASE_PACKAGE = /^@?firebase(\/|$)/;
+
+/** Firestore's React Native build needs XMLHttpRequest, so Firebase resolves to its Node builds, except for Auth. */
+function getConditions(request, { conditions }) {
+  return FIREBASE_PACKAGE.test(request) && request !== '@firebase/auth' ? ['node', 'require', 'default'] : conditions;
+}
+
+module.exports = (request, options) =>
+  resolveWorklets(request, {
+    ...options,
+    conditions: getConditions(request, options),
+    defaultResolver: (path, workletOptions) =>
+      resolveReactNative(path, { ...workletOptions, defaultResolver: options.defaultResolver }),
+  });

@@ -1,0 +1,16 @@
+import { configure } from '@testing-library/react-native';
+import { fetchOnDevice } from './network';
+import { nodeGlobals } from './node-globals';
+
+// `defineProperty` replaces Expo's lazy getters without running them.
+for (const [name, value] of Object.entries({ ...nodeGlobals, fetch: fetchOnDevice })) {
+  Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
+}
+
+// The emulators answer in real time, and share the processor with other test files.
+configure({ asyncUtilTimeout: 15_000 });
+
+// Snapshots and responses arrive at any moment, so updates outside `act` are expected.
+beforeAll(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
