@@ -1,4 +1,5 @@
 import type { Express } from 'express';
+import { onDocumentCreated } from 'firebase-functions/firestore';
 import type { GlobalOptions } from 'firebase-functions/options';
 import { type HttpsOptions, onRequest } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
@@ -6,6 +7,7 @@ import type { ServerContext } from './context';
 import { createHttpApp } from './http/create-http-app';
 import type { Route } from './http/route';
 import { apiRoutes, mailFunctionRoutes } from './routes/all-routes';
+import { handleChatMessage } from './services/chat/handle-chat-message';
 import { runScheduler } from './tasks/scheduler';
 
 export type DeploymentOptions = Pick<HttpsOptions, 'minInstances'> & Pick<GlobalOptions, 'region' | 'secrets'>;
@@ -35,5 +37,9 @@ export function createFunctions(createContext: () => ServerContext, { minInstanc
     mail: serveRoutes(mailFunctionRoutes, { memory: '1GiB', concurrency: 2, timeoutSeconds: 120 }),
     schedulerEven: scheduleRuns('0-58/2 * * * *'),
     schedulerOdd: scheduleRuns('1-59/2 * * * *'),
+    onChatMessageCreated: onDocumentCreated(
+      { ...options, document: 'teams/{teamId}/messages/{messageId}', retry: true },
+      ({ params }) => handleChatMessage(getContext(), params.teamId, params.messageId),
+    ),
   };
 }
