@@ -1,5 +1,8 @@
 import { z } from 'zod';
+import { getRemainingPeriod, intersectPeriods, type Period, subtractPeriods } from './period';
 import { dateTimeSchema, DAY_MS } from './primitives';
+
+export const MAX_SHIFT_DAYS = 31;
 
 export const shiftTierSchema = z.enum(['primary', 'backup']);
 export type ShiftTier = z.infer<typeof shiftTierSchema>;
@@ -29,4 +32,39 @@ export function getUtcDays(start: Date, end: Date): string[] {
   const firstDayIndex = Math.floor(start.getTime() / DAY_MS);
   const dayCount = Math.ceil(end.getTime() / DAY_MS) - firstDayIndex;
   return Array.from({ length: dayCount }, (_, index) => formatUtcDay(new Date((firstDayIndex + index) * DAY_MS)));
+}
+
+type ShiftFields = Pick<Shift, 'id' | 'teamId' | 'userId' | 'start' | 'end'> & Partial<Shift>;
+
+/** Derives `utcDays`, so every shift whose times change passes through here. */
+export function createShift(fields: ShiftFields): Shift {
+  const utcDays = getUtcDays(fields.start, fields.end);
+  return { tier: 'primary', rotationId: null, originalUserId: null, ...fields, utcDays };
+}
+
+/** Returns `shift` cut off at `time`, or nothing if it starts at `time` or later. */
+export function truncateShift(shift: Shift, time: Date): Shift[] {
+  const elapsedPeriod = intersectPeriods(shift, { start: shift.start, end: time });
+  return elapsedPeriod ? [createShift({ ...shift, ...elapsedPeriod })] : [];
+}
+
+/** Returns the parts of `shift`, with the one inside `period` given to `userId`. The first part keeps the id. */
+export function reassignShift(shift: Shift, period: Period, userId: string, generateId: () => string): Shift[] {
+  const coveredPeriod = intersectPeriods(shift, period);
+  if (!coveredPeriod) return [shift];
+  const ownerId = shift.originalUserId ?? shift.userId;
+  const cover = { ...coveredPeriod, userId, originalUserId: ownerId === userId ? null : ownerId };
+  return [cover, ...subtractPeriods(shift, [coveredPeriod])].map((part) =>
+    createShift({ ...shift, ...part, id: part.start > shift.start ? generateId() : shift.id }),
+  );
+}
+
+/**
+ * Returns the parts of `range` from `now` on that no primary shift covers. A team that has no primary shift in
+ * `range` keeps no schedule for it, and so has no gap.
+ */
+export function findGaps(shifts: readonly Shift[], range: Period, now: Date): Period[] {
+  const primaryShifts = shifts.filter((shift) => shift.tier === 'primary' && intersectPeriods(shift, range));
+  const remainingRange = getRemainingPeriod(range, now);
+  return remainingRange && primaryShifts.length > 0 ? subtractPeriods(remainingRange, primaryShifts) : [];
 }

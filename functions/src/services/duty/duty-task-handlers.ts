@@ -1,3 +1,14 @@
 import type { TaskHandler } from '../../tasks/task';
+import { longSessionTaskHandler } from './duty-sessions';
+import { gapReviewTaskHandler } from './gap-notices';
+import { rotationExtensionTaskHandler } from './rotations';
+import { reminderReviewTaskHandler } from './shift-reminders';
+import { swapReviewTaskHandler } from './swaps';
 
-export const dutyTaskHandlers: TaskHandler[] = [];
+export const dutyTaskHandlers: TaskHandler[] = [
+  longSessionTaskHandler,
+  rotationExtensionTaskHandler,
+  reminderReviewTaskHandler,
+  gapReviewTaskHandler,
+  swapReviewTaskHandler,
+];

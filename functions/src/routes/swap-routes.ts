@@ -1,0 +1,36 @@
+import {
+  acceptSwapEndpoint,
+  cancelSwapEndpoint,
+  listSwapRequestsEndpoint,
+  overrideShiftEndpoint,
+  requestSwapEndpoint,
+} from '@/domain/api/swap-endpoints';
+import { getSwapRequestsCollection } from '@/domain/swap-request';
+import { listPage } from '../db/list-page';
+import { implementRoute } from '../http/route';
+import { getTeamShift } from '../services/duty/shift-documents';
+import { acceptSwap, cancelSwap, getTeamSwapRequest, overrideShift, requestSwap } from '../services/duty/swaps';
+
+export const swapRoutes = [
+  implementRoute(listSwapRequestsEndpoint, ({ context, caller, query }) =>
+    listPage(context.db, getSwapRequestsCollection(caller.teamId), query, (requests) =>
+      requests.where('status', '==', 'open'),
+    ),
+  ),
+
+  implementRoute(requestSwapEndpoint, async ({ transaction, caller, body }) =>
+    requestSwap(transaction, caller, await getTeamShift(transaction, caller.teamId, body.shiftId), body),
+  ),
+
+  implementRoute(acceptSwapEndpoint, async ({ transaction, caller, params }) =>
+    acceptSwap(transaction, caller, await getTeamSwapRequest(transaction, caller.teamId, params.requestId)),
+  ),
+
+  implementRoute(cancelSwapEndpoint, async ({ transaction, caller, params }) =>
+    cancelSwap(transaction, caller, await getTeamSwapRequest(transaction, caller.teamId, params.requestId)),
+  ),
+
+  implementRoute(overrideShiftEndpoint, async ({ transaction, caller, params, body }) =>
+    overrideShift(transaction, caller, await getTeamShift(transaction, caller.teamId, params.shiftId), body),
+  ),
+];
