@@ -1,5 +1,8 @@
 import { type AlertParam, MAX_PARAM_KEY_LENGTH } from './alert';
 
+/** Terminal colour codes in a script's output, and the NUL padding of fixed-width strings. */
+const CONTROL_SEQUENCE = /\u001b\[[\d;]*m|\0/g;
+
 export type JsonObject = Record<string, unknown>;
 
 export function isJsonObject(value: unknown): value is JsonObject {
@@ -22,7 +25,7 @@ export function getField(value: unknown, ...path: string[]): unknown {
 export function getText(value: unknown, ...path: string[]): string | undefined {
   const field = getField(value, ...path);
   if (typeof field === 'object' || field === undefined) return undefined;
-  return String(field).trim() || undefined;
+  return String(field).replace(CONTROL_SEQUENCE, '').trim() || undefined;
 }
 
 /**

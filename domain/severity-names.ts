@@ -8,6 +8,10 @@ const NAMES_BY_SEVERITY: Record<Severity, readonly string[]> = {
 
 /** Reads a severity as monitoring tools name it. A bare number is undefined, since tools count in both directions. */
 export function parseSeverityName(name: string | undefined): Severity | undefined {
-  const normalizedName = name?.toLowerCase().replace(/[\s_-]/g, '') ?? '';
+  const normalizedName =
+    name
+      ?.normalize('NFKC')
+      .toLowerCase()
+      .replace(/[\s_.!-]/g, '') ?? '';
   return SEVERITIES.find((severity) => NAMES_BY_SEVERITY[severity].includes(normalizedName));
 }

@@ -9,6 +9,10 @@ describe('decoding', () => {
     ['with a UTF-8 BOM', Buffer.from(`\uFEFF${JSON_TEXT}`)],
     ['in UTF-16', Buffer.from(`\uFEFF${JSON_TEXT}`, 'utf16le')],
     ['in Latin-1', Buffer.from(JSON_TEXT, 'latin1')],
+    ['padded with NUL', `${JSON_TEXT}\0\0`],
+    ['with a comment, NaN and a trailing comma', '// sensor 4\n{"title":"Kühlung aus","reading":NaN,}'],
+    ['in single quotes', "{'title': 'Kühlung aus'}"],
+    ['with colour codes and NUL in a value', JSON.stringify({ title: '\u001b[1;31mKühlung aus\u001b[0m\0' })],
     ['serialized twice', JSON.stringify(JSON_TEXT)],
     ['inside a payload form field', `payload=${encodeURIComponent(JSON_TEXT)}`],
   ])('reads JSON %s', async (_, body) => {
@@ -39,8 +43,14 @@ describe('decoding', () => {
     expect(await parseEvent(body, { headers })).toMatchObject({ title: 'Gate 2 open' });
   });
 
-  test.each(['level=3 is too low', '{"title": "Gate 2 open",}'])('keeps %s as text', async (body) => {
+  test.each(['level=3 is too low', '[ERROR] Gate 2 open'])('keeps %s as text', async (body) => {
     expect(await parseEvent(body)).toMatchObject({ title: body, text: body });
+  });
+
+  test('shows malformed JSON as text, and says so', async () => {
+    const body = '{"title": "Gate "2" open"}';
+
+    expect(await parseEvent(body)).toMatchObject({ text: body, params: [{ key: 'Format error' }] });
   });
 
   test('keeps every digit of a 64-bit id', async () => {
@@ -68,7 +78,10 @@ describe('limits', () => {
     expect(await parseBody(createBody(limit + 1))).toEqual({ status: 'refused', code });
   });
 
-  test('refuses nesting that is deeper than the call stack', async () => {
-    expect(await parseBody(createNestedJson(100_000))).toEqual({ status: 'refused', code: 'nesting_too_deep' });
+  test.each(['', '// JSON5\n'])('refuses nesting that is deeper than the call stack, after %j', async (prefix) => {
+    expect(await parseBody(prefix + createNestedJson(100_000))).toEqual({
+      status: 'refused',
+      code: 'nesting_too_deep',
+    });
   });
 });

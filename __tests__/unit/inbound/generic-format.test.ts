@@ -42,6 +42,7 @@ describe('generic JSON', () => {
   test.each([
     ['Disaster', 'critical'],
     ['Sev 0', 'critical'],
+    ['ＣＲＩＴＩＣＡＬ!', 'critical'],
     ['warning', 'major'],
     ['P3', 'major'],
     [' LOW ', 'info'],

@@ -196,6 +196,12 @@ describe('OPC UA', () => {
     expect(await parseEvent({ ...alarm, ...state })).toEqual({ action: 'resolve', dedupKey: 'ns=3;i=77' });
   });
 
+  test('resolves an alarm whose Severity is null', async () => {
+    expect(await parseEvent({ ...alarm, Severity: null, 'ActiveState/Id': false })).toMatchObject({
+      action: 'resolve',
+    });
+  });
+
   test('identifies an alarm by its names without a ConditionId', async () => {
     expect(await parseEvent({ ...alarm, ConditionId: null })).toMatchObject({ dedupKey: 'Mixer: Overload' });
   });

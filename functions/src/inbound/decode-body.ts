@@ -51,7 +51,8 @@ function toFormPayload(entries: FormEntry[]): unknown {
  * boundary of a multipart form.
  */
 export async function decodeBody(bytes: Uint8Array, contentType = ''): Promise<DecodeResult> {
-  const text = decodeText(bytes).trim();
+  // A PLC sends its whole fixed-size buffer, padded with NUL.
+  const text = decodeText(bytes).replaceAll('\0', '').trim();
 
   const json = parseBoundedJson(text);
   if (json.status === 'too_deep') return { status: 'refused', code: 'nesting_too_deep' };

@@ -58,7 +58,13 @@ export function parseWebhookPayload(input: WebhookInput): InboundEvent[] {
   const { payload, headers } = input;
   // In binary mode the whole body is the data of one CloudEvent.
   const isBatch = Array.isArray(payload) && payload.every(isJsonObject) && !headers['ce-specversion'];
-  return (isBatch ? payload : [payload]).flatMap((item) => parseItem(item, input));
+  let events: InboundEvent[] = [];
+  for (const item of isBatch ? payload : [payload]) {
+    // The request is refused at this point, so the remaining items would only delay the response.
+    if (events.length > MAX_EVENTS_PER_REQUEST) break;
+    events = events.concat(parseItem(item, input));
+  }
+  return events;
 }
 
 /** Enforces the limits, gives every trigger a title, and drops the other events that have no key to match. */

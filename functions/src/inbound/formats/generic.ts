@@ -9,6 +9,9 @@ import { omitFields } from './format';
 export const TITLE_KEYS = ['title', 'subject', 'summary'];
 export const TEXT_KEYS = ['text', 'message', 'body', 'description'];
 
+const JSON_START = /^(```\w*\s*)?(\[\s*)?\{/;
+const INVALID_JSON_PARAM = { key: 'Format error', value: 'The body is not valid JSON, so it is shown as text.' };
+
 function findField(payload: JsonObject, names: readonly string[]): { name?: string; text?: string } {
   return names.map((name) => ({ name, text: getText(payload, name) })).find(({ text }) => text !== undefined) ?? {};
 }
@@ -16,8 +19,10 @@ function findField(payload: JsonObject, names: readonly string[]): { name?: stri
 /** Maps the known keys of `payload`. Every other key, and a known key with an unusable value, becomes a param. */
 export function parseGenericTrigger(payload: unknown): TriggerEvent {
   if (!isJsonObject(payload)) {
-    const text = listJsonFields(payload).map(({ value }) => value);
-    return { action: 'trigger', title: '', text: text.join('\n') };
+    const text = listJsonFields(payload)
+      .map(({ value }) => value)
+      .join('\n');
+    return { action: 'trigger', title: '', text, params: JSON_START.test(text) ? [INVALID_JSON_PARAM] : [] };
   }
   const title = findField(payload, TITLE_KEYS);
   const text = findField(payload, TEXT_KEYS);

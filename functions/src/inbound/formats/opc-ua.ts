@@ -3,7 +3,8 @@ import type { Severity } from '@/domain/severity';
 import { joinTitle } from '../title';
 import { type FormatParser, omitFields } from './format';
 
-function toSeverity(opcSeverity: number): Severity {
+function toSeverity(opcSeverity: number): Severity | undefined {
+  if (Number.isNaN(opcSeverity)) return undefined;
   if (opcSeverity > 800) return 'critical';
   return opcSeverity > 400 ? 'major' : 'info';
 }
@@ -32,7 +33,8 @@ function getConditionKey(payload: JsonObject): string {
 export const parseOpcUa: FormatParser = (payload) => {
   const sourceName = getText(payload, 'SourceName');
   const opcSeverity = Number(getText(payload, 'Severity'));
-  if (sourceName === undefined || Number.isNaN(opcSeverity)) return undefined;
+  const isOpcUaEvent = !Number.isNaN(opcSeverity) || getField(payload, 'ConditionId') !== undefined;
+  if (sourceName === undefined || !isOpcUaEvent) return undefined;
 
   const dedupKey = getConditionKey(payload);
   if (['false', '0', 'inactive'].includes(getState(payload, 'ActiveState'))) return [{ action: 'resolve', dedupKey }];
