@@ -2,7 +2,6 @@ import { useLinkTo } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useOutbox } from '@/hooks/outbox/useOutbox';
 import { useServices } from '@/lib/services/app-services';
-import type { PushResponse } from '@/lib/services/push-service';
 
 /** Opens what a tapped notification links to, and queues the acknowledgement from its button. */
 export function useNotificationResponses(): void {
@@ -10,14 +9,12 @@ export function useNotificationResponses(): void {
   const outbox = useOutbox();
   const linkTo = useLinkTo();
 
-  useEffect(() => {
-    function handleResponse({ action, notification: { alertId, link } }: PushResponse) {
-      if (action === 'acknowledge' && alertId) void outbox.enqueue('acknowledge', { alertId });
-      linkTo(`/${link}`);
-    }
-
-    const launchResponse = push.takeLaunchResponse();
-    if (launchResponse) handleResponse(launchResponse);
-    return push.onOpen(handleResponse);
-  }, [push, outbox, linkTo]);
+  useEffect(
+    () =>
+      push.onOpen(({ action, notification: { alertId, link } }) => {
+        if (action === 'acknowledge' && alertId) void outbox.enqueue('acknowledge', { alertId });
+        linkTo(`/${link}`);
+      }),
+    [push, outbox, linkTo],
+  );
 }

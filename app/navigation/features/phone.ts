@@ -1,4 +1,9 @@
-import type { Feature } from '@/app/navigation/stack';
+import { defineScreen, type Feature } from '@/app/navigation/stack';
+import { DevicesScreen } from '@/app/screens/settings/DevicesScreen';
+import { EscalationPolicyScreen } from '@/app/screens/settings/EscalationPolicyScreen';
+import { ReadinessScreen } from '@/app/screens/settings/ReadinessScreen';
+import { SoundsScreen } from '@/app/screens/settings/SoundsScreen';
+import { NotificationCleanup } from '@/components/readiness/NotificationCleanup';
 import { PushEffects } from '@/components/readiness/PushEffects';
 
 export type PhoneParamList = {
@@ -9,6 +14,11 @@ export type PhoneParamList = {
 };
 
 export const phoneFeature: Feature = {
-  screens: [],
-  effects: [PushEffects],
+  screens: [
+    defineScreen('Sounds', SoundsScreen),
+    defineScreen('Devices', DevicesScreen),
+    defineScreen('Readiness', ReadinessScreen),
+    defineScreen('EscalationPolicy', EscalationPolicyScreen),
+  ],
+  effects: [PushEffects, NotificationCleanup],
 };
