@@ -41,7 +41,9 @@ export function mergeAlerts(...lists: (readonly Alert[] | undefined)[]): Alert[]
 }
 
 function containsTerms({ title, text, sourceName, category, params }: Alert, terms: string[]): boolean {
-  const content = normalizeText([title, text, sourceName, category, ...params.map(({ value }) => value)].join('\n'));
+  const content = normalizeText(
+    [title, text, sourceName, category, ...params.flatMap(({ key, value }) => [key, value])].join('\n'),
+  );
   return terms.every((term) => content.includes(term));
 }
 

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Chip, Column, IconButton, Row, SearchField, SegmentedControl } from '@/components/ui';
 import { SEVERITIES, SEVERITY_LABELS } from '@/domain/severity';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { type AlertFilter, EMPTY_FILTER, hasLocalCriteria } from '@/lib/alerts/alert-filter';
 
 const STATUS_OPTIONS = [
@@ -14,6 +15,7 @@ const DESCENDING_SEVERITIES = [...SEVERITIES].reverse();
 
 export function AlertFilterBar({ filter, onChange }: { filter: AlertFilter; onChange: (filter: AlertFilter) => void }) {
   const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const isNarrow = useIsNarrow();
   // A criterion is never active while its control is hidden.
   const isExpanded = isSearchOpen || filter.severity !== null || hasLocalCriteria(filter);
 
@@ -27,49 +29,54 @@ export function AlertFilterBar({ filter, onChange }: { filter: AlertFilter; onCh
     onChange({ ...filter, ...criteria });
   }
 
+  const statusControl = (
+    <SegmentedControl
+      label="Status"
+      options={STATUS_OPTIONS}
+      value={filter.status}
+      onChange={(status) => onChange({ ...filter, status })}
+    />
+  );
+  const searchField = (
+    <SearchField
+      label="Search alerts"
+      value={filter.searchText}
+      onChangeText={(searchText) => changeCriteria({ searchText })}
+    />
+  );
+  const collapsedIcon = isNarrow ? 'filter-variant' : 'magnify';
+
   return (
     <Column gap="sm">
+      {isNarrow && statusControl}
       <Row>
-        <Column isFlexible>
-          <SegmentedControl
-            label="Status"
-            options={STATUS_OPTIONS}
-            value={filter.status}
-            onChange={(status) => onChange({ ...filter, status })}
-          />
-        </Column>
+        <Column isFlexible>{isNarrow ? searchField : statusControl}</Column>
         <IconButton
-          icon={isExpanded ? 'close' : 'magnify'}
+          icon={isExpanded ? 'close' : collapsedIcon}
           label={isExpanded ? 'Close search' : 'Search and filter'}
           variant="muted"
           shape="square"
           onPress={toggleSearch}
         />
       </Row>
+      {isExpanded && !isNarrow && searchField}
       {isExpanded && (
-        <>
-          <SearchField
-            label="Search alerts"
-            value={filter.searchText}
-            onChangeText={(searchText) => changeCriteria({ searchText })}
+        <Row isWrapping>
+          <Chip
+            label="Mine"
+            icon="account"
+            isSelected={filter.isMineOnly}
+            onPress={() => changeCriteria({ isMineOnly: !filter.isMineOnly })}
           />
-          <Row isWrapping>
+          {DESCENDING_SEVERITIES.map((severity) => (
             <Chip
-              label="Mine"
-              icon="account"
-              isSelected={filter.isMineOnly}
-              onPress={() => changeCriteria({ isMineOnly: !filter.isMineOnly })}
+              key={severity}
+              label={SEVERITY_LABELS[severity]}
+              isSelected={filter.severity === severity}
+              onPress={() => changeCriteria({ severity: filter.severity === severity ? null : severity })}
             />
-            {DESCENDING_SEVERITIES.map((severity) => (
-              <Chip
-                key={severity}
-                label={SEVERITY_LABELS[severity]}
-                isSelected={filter.severity === severity}
-                onPress={() => changeCriteria({ severity: filter.severity === severity ? null : severity })}
-              />
-            ))}
-          </Row>
-        </>
+          ))}
+        </Row>
       )}
     </Column>
   );

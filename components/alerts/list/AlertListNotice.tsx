@@ -4,7 +4,7 @@ import { type AlertFilter, hasLocalCriteria } from '@/lib/alerts/alert-filter';
 import { formatCount } from '@/domain/text';
 import { useIsOffline } from '@/lib/stores/connectivity-store';
 
-const SEARCHED_FIELDS = 'Matches title, text, source, category and parameter values.';
+const SEARCHED_FIELDS = 'In title, text, source, category and parameters.';
 
 /** Says when the rows are not the whole answer: the listener has failed, or a search covers only part of the history. */
 export function AlertListNotice({ list, filter }: { list: AlertList; filter: AlertFilter }) {
