@@ -1,4 +1,4 @@
-import type { AlertParam, Attachment, Audience } from './alert';
+import type { AlertParam, Audience } from './alert';
 import type { Severity } from './severity';
 
 interface EventIdentity {
@@ -16,7 +16,6 @@ export interface TriggerEvent extends EventIdentity {
   audience?: Audience;
   location?: { lat: number; lon: number };
   params?: AlertParam[];
-  attachments?: Omit<Attachment, 'alertId'>[];
   /** Matches the alert of the same source that is not closed. An empty key matches nothing. */
   dedupKey?: string;
 }

@@ -77,3 +77,16 @@ test("does not let a member revoke a teammate's phone", async () => {
 
   expect(takePushTokens()).toEqual([driver.ana.pushToken]);
 });
+
+test('does not let an update from a revoked phone register it again', async () => {
+  const driver = await PipelineDriver.create(server);
+  const params = { deviceId: driver.ana.deviceId };
+  await server.call(driver.ana, removeDeviceEndpoint, { params });
+
+  await server.call(await server.signIn(driver.ana), registerDeviceEndpoint, {
+    params,
+    body: { name: 'iPhone', platform: 'ios', pushToken: 'rotated-token', isUpdate: true },
+  });
+
+  expect(await server.context.db.get(membersCollection, driver.ana.userId)).toMatchObject({ isReachable: false });
+});

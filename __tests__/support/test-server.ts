@@ -125,10 +125,10 @@ export class TestServer {
   async stop(): Promise<void> {
     this.httpServer.close();
     this.httpServer.closeAllConnections();
-    await deleteDocuments(this.projectId);
+    await rm(this.mediaDirectory, { recursive: true, force: true });
     await this.context.db.firestore.terminate();
     await Promise.all([deleteApp(this.firestoreApp), deleteApp(this.authApp)]);
-    await rm(this.mediaDirectory, { recursive: true, force: true });
+    await deleteDocuments(this.projectId);
   }
 
   createTeam(options?: SampleTeamOptions): Promise<SampleTeam> {

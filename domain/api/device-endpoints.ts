@@ -15,6 +15,8 @@ export const registerDeviceEndpoint = defineEndpoint({
     /** Null while notifications are denied. */
     pushToken: z.string().min(1).max(1024).nullable(),
     allowsCriticalAlerts: z.boolean().default(false),
+    /** Changes nothing unless the device is registered to the caller, so that an update cannot undo a revocation. */
+    isUpdate: z.boolean().default(false),
   }),
 });
 

@@ -19,6 +19,8 @@ function createRateLimiter(): RequestHandler {
     limit: MAX_REQUESTS_PER_MINUTE,
     standardHeaders: true,
     legacyHeaders: false,
+    // The app is created once, during its first request.
+    validate: { creationStack: false },
     skip: (request) => getBearerToken(request) === null,
     keyGenerator: (request) => hashParts(getBearerToken(request) ?? ''),
     handler: (_request, _response, next) =>

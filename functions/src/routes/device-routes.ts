@@ -4,9 +4,10 @@ import { implementRoute } from '../http/route';
 import { registerDevice, removeDevices } from '../services/devices/devices';
 
 export const deviceRoutes = [
-  implementRoute(registerDeviceEndpoint, ({ transaction, caller, params, body }) =>
-    registerDevice(transaction, caller, { ...body, id: params.deviceId }),
-  ),
+  implementRoute(registerDeviceEndpoint, async ({ transaction, caller, params, body: { isUpdate, ...fields } }) => {
+    if (isUpdate && (await transaction.get(devicesCollection, params.deviceId))?.userId !== caller.id) return;
+    await registerDevice(transaction, caller, { ...fields, id: params.deviceId });
+  }),
 
   // Succeeds for a device that is gone or belongs to another member: either way it no longer rings for the caller.
   implementRoute(removeDeviceEndpoint, async ({ transaction, caller, params }) => {

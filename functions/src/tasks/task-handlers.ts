@@ -1,3 +1,4 @@
+import { sendCodeTaskHandler } from '../services/accounts/send-code';
 import { escalationTaskHandler } from '../services/alerts/escalation';
 import { ownerReminderTaskHandler, reminderTaskHandler } from '../services/alerts/reminders';
 import { repeatTaskHandler } from '../services/alerts/repeat-task';
@@ -19,6 +20,7 @@ export const taskHandlers: TaskHandler[] = [
   summaryTaskHandler,
   messageTaskHandler,
   mailTaskHandler,
+  sendCodeTaskHandler,
   ...dutyTaskHandlers,
   ...sourceTaskHandlers,
 ];

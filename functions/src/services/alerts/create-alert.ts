@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import type { Alert, Attachment } from '@/domain/alert';
+import type { Alert } from '@/domain/alert';
 import { getAlertsCollection, teamsCollection } from '@/domain/collections';
 import type { Member } from '@/domain/member';
 import type { Severity } from '@/domain/severity';
@@ -15,12 +15,9 @@ import { selectAudience } from './recipients';
 import { suppressAlert } from './suppression';
 
 export type NewAlert = Pick<Alert, 'teamId' | 'title' | 'text' | 'severity' | 'category' | 'audience' | 'origin'> &
-  Partial<Pick<Alert, 'id' | 'lat' | 'lon' | 'params' | 'sourceId' | 'dedupKey' | 'testUserId' | 'suppressedUntil'>> & {
-    attachments?: Omit<Attachment, 'alertId'>[];
-  };
+  Partial<Pick<Alert, 'id' | 'lat' | 'lon' | 'params' | 'sourceId' | 'dedupKey' | 'testUserId' | 'suppressedUntil'>>;
 
 function storeAlert(transaction: Transaction, team: Team, newAlert: NewAlert, actor: Actor): Alert {
-  const id = newAlert.id ?? generateId();
   const alert: Alert = {
     lat: null,
     lon: null,
@@ -30,8 +27,8 @@ function storeAlert(transaction: Transaction, team: Team, newAlert: NewAlert, ac
     testUserId: null,
     suppressedUntil: null,
     ...newAlert,
-    id,
-    attachments: (newAlert.attachments ?? []).map((attachment) => ({ ...attachment, alertId: id })),
+    id: newAlert.id ?? generateId(),
+    attachments: [],
     sourceName: actor.name,
     createdBy: actor.userId,
     createdAt: transaction.now,

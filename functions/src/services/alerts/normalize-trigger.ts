@@ -15,8 +15,7 @@ const MAX_STORED_DEDUP_KEY_LENGTH = 1000;
 
 export type TriggerFields = Required<
   Pick<NewAlert, 'title' | 'text' | 'severity' | 'category' | 'audience' | 'lat' | 'lon' | 'params' | 'dedupKey'>
-> &
-  Pick<NewAlert, 'attachments'>;
+>;
 
 /** Applies the source's defaults and cuts every text to its limit, so that an ordinary event is never refused. */
 export function normalizeTrigger(event: TriggerEvent, source: Source): TriggerFields {
@@ -32,7 +31,6 @@ export function normalizeTrigger(event: TriggerEvent, source: Source): TriggerFi
       key: truncateText(key, MAX_PARAM_KEY_LENGTH),
       value: truncateText(value, MAX_PARAM_VALUE_LENGTH),
     })),
-    attachments: event.attachments,
     dedupKey: event.dedupKey ? truncateText(event.dedupKey, MAX_STORED_DEDUP_KEY_LENGTH) : null,
   };
 }
