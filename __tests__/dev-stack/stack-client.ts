@@ -1,4 +1,8 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { z } from 'zod';
+
+const PAGE_MATCH_TIMEOUT_MS = 45_000;
+const POLL_INTERVAL_MS = 200;
 
 const statusSchema = z.object({
   apiUrl: z.url(),
@@ -60,4 +64,20 @@ export async function callApi(team: StackTeam, method: string, path: string, bod
   const { apiUrl } = await getStatus();
   const headers = { Authorization: `Bearer ${team.members[0]?.apiKey}` };
   return readJson(await fetch(apiUrl + path, createJsonRequest(method, body, headers)));
+}
+
+export async function callPublicApi(path: string, body: object): Promise<unknown> {
+  const { apiUrl } = await getStatus();
+  return readJson(await fetch(apiUrl + path, createJsonRequest('POST', body)));
+}
+
+/** Polls the console's page, and resolves with the first group of `pattern`. */
+export async function waitForPageMatch(pattern: RegExp): Promise<string> {
+  const deadlineMs = Date.now() + PAGE_MATCH_TIMEOUT_MS;
+  while (Date.now() < deadlineMs) {
+    const group = pattern.exec(await (await requestConsole('/')).text())?.[1];
+    if (group) return group;
+    await sleep(POLL_INTERVAL_MS);
+  }
+  throw new Error(`the console's page never matched pattern=${pattern}`);
 }

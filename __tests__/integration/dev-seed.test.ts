@@ -6,7 +6,7 @@ import { getCurrentShifts } from '@/domain/duty-roster';
 
 const server = setUpTestServer();
 
-test('leaves the demo alerts in every status, and sends nothing', async () => {
+test('leaves the demo alerts in every status', async () => {
   const { teamId, alertIds } = await seedDemoTeam(server.context);
 
   const alerts = await server.context.db.getMany(getAlertsCollection(teamId), Object.values(alertIds));
@@ -18,6 +18,13 @@ test('leaves the demo alerts in every status, and sends nothing', async () => {
     { status: 'acknowledged', origin: 'email' },
     { status: 'closed', origin: 'app' },
   ]);
+});
+
+test('sends nothing, and leaves no send for the scheduler', async () => {
+  await seedDemoTeam(server.context);
+
+  await server.runDueTasks();
+
   expect(server.takeSends()).toEqual([]);
 });
 

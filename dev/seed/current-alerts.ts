@@ -1,26 +1,22 @@
-import type { Media } from '@/domain/media';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/primitives';
 import type { AlertScript } from './alert-steps';
 
-export function createBoilerScript(recording: Media): AlertScript {
-  return {
-    ageMs: 18 * SECOND_MS,
-    from: { source: 'plc' },
-    event: {
-      title: 'Boiler 2 flame failure',
-      text: 'Burner locked out after three ignition attempts.',
-      severity: 'critical',
-      category: 'Heating',
-      location: { lat: 53.5461, lon: 9.9661 },
-      params: [
-        { key: 'Asset', value: 'BLR-02' },
-        { key: 'Gas pressure', value: '14 mbar' },
-      ],
-      attachments: [recording],
-    },
-    followUps: [],
-  };
-}
+export const BOILER_SCRIPT: AlertScript = {
+  ageMs: 18 * SECOND_MS,
+  from: { source: 'plc' },
+  event: {
+    title: 'Boiler 2 flame failure',
+    text: 'Burner locked out after three ignition attempts.',
+    severity: 'critical',
+    category: 'Heating',
+    location: { lat: 53.5461, lon: 9.9661 },
+    params: [
+      { key: 'Asset', value: 'BLR-02' },
+      { key: 'Gas pressure', value: '14 mbar' },
+    ],
+  },
+  followUps: [],
+};
 
 export const COLD_STORE_SCRIPT: AlertScript = {
   ageMs: 4 * MINUTE_MS,

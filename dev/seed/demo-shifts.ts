@@ -1,5 +1,5 @@
 import { Temporal } from 'temporal-polyfill';
-import { getUtcDays, type Shift } from '@/domain/shift';
+import { createShift, type Shift } from '@/domain/shift';
 import { generateId } from '@/functions/src/identifiers';
 import { DEMO_TIME_ZONE, type DemoMemberKey, type DemoTeam } from './demo-team';
 
@@ -45,19 +45,8 @@ export function createDemoShifts({ teamId, members }: DemoTeam, now: Date): Shif
       const start = getBoundary(dayIndex, shiftIndex);
       const end = getBoundary(dayIndex, shiftIndex + 1);
       const isCoveringJonas = dayIndex === 0 && memberKey === 'mara';
-      return [
-        {
-          id: generateId(),
-          teamId,
-          userId: members[memberKey].id,
-          start,
-          end,
-          tier: 'primary',
-          rotationId: null,
-          originalUserId: isCoveringJonas ? members.jonas.id : null,
-          utcDays: getUtcDays(start, end),
-        },
-      ];
+      const originalUserId = isCoveringJonas ? members.jonas.id : null;
+      return [createShift({ id: generateId(), teamId, userId: members[memberKey].id, start, end, originalUserId })];
     }),
   );
 }

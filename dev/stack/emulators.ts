@@ -35,7 +35,7 @@ export async function startEmulators(
       TMPDIR: projectDirectory,
       FUNCTIONS_EMULATOR_PARALLEL: String(MAX_WORKER_COUNT),
       FUNCTIONS_DISCOVERY_TIMEOUT: '60',
-      FORCE_COLOR: '0',
+      NO_COLOR: '1',
       // Skips the CLI's registry look-up of the newest firebase-functions.
       npm_config_offline: 'true',
     },
