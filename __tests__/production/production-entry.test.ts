@@ -113,3 +113,14 @@ test('closes an alert by a key press with the reference from its call', async ()
 
   expect(await getLatestAlert(member)).toMatchObject({ status: 'closed', closedBy: member.userId });
 });
+
+test('the scheduler sends a sign-in code through the mail server', async () => {
+  const { manager } = await createTeam();
+
+  const body = JSON.stringify({ method: 'email', address: manager.email });
+  await fetch(`${stack.context.config.apiUrl}/sign-in/codes`, { method: 'POST', body });
+  stack.startSchedulerRun();
+  await stack.mailServer.waitForNextMail();
+
+  expect(stack.mailServer.mails).toMatchObject([{ recipients: [manager.email] }]);
+});

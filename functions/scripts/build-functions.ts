@@ -43,6 +43,7 @@ async function buildFunctions(outputDirectory: string) {
     chunkNames: 'chunks/[name]-[hash]',
     external: EXTERNAL_PACKAGES,
     banner: { js: REQUIRE_BANNER },
+    sourcemap: 'external',
     logLevel: 'warning',
   });
   const manifest = {

@@ -21,7 +21,7 @@ function getContext(): ServerContext {
 // revision serving. FUNCTION_TARGET is unset while the Firebase CLI only lists the functions.
 if (process.env.FUNCTION_TARGET) getContext();
 
-export const { api, mail, schedulerEven, schedulerOdd } = createFunctions(getContext, {
+export const { api, mail, schedulerEven, schedulerOdd, onChatMessageCreated } = createFunctions(getContext, {
   region,
   minInstances,
   secrets: [serverSecrets],

@@ -1,9 +1,11 @@
-const MP3_FRAME_BYTES = 417;
-
-/** Returns silent MPEG-1 Layer III frames (128 kbit/s, 44.1 kHz), cut to `byteCount`. */
-export function createMp3Bytes(byteCount = 10 * MP3_FRAME_BYTES) {
-  const frame = Buffer.concat([Buffer.from('fffb9064', 'hex')], MP3_FRAME_BYTES);
-  return Buffer.alloc(byteCount, frame);
+/** Returns an MPEG Layer III frame header followed by varying bytes, so that a wrong byte range cannot match. */
+export function createMp3Bytes(byteCount = 4096) {
+  const bytes = Buffer.alloc(
+    byteCount,
+    Uint8Array.from({ length: 251 }, (_, index) => index),
+  );
+  bytes.write('fffb9064', 'hex');
+  return bytes;
 }
 
 /** Returns a JPEG signature followed by `content`, which makes the file distinct. */

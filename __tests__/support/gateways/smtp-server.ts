@@ -1,4 +1,4 @@
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 import PostalMime, { type Email } from 'postal-mime';
@@ -13,6 +13,7 @@ const createSmtpError = (responseCode: number) => Object.assign(new Error('Refus
 export async function startSmtpServer() {
   const mails: { recipients: string[]; mail: Email }[] = [];
   const responseCodeByRecipient = new Map<string, number>();
+  const events = new EventEmitter();
   const server = new SMTPServer({
     disabledCommands: ['STARTTLS'],
     allowInsecureAuth: true,
@@ -30,6 +31,7 @@ export async function startSmtpServer() {
       void buffer(stream).then(async (bytes) => {
         mails.push({ recipients: envelope.rcptTo.map(({ address }) => address), mail: await PostalMime.parse(bytes) });
         callback(null);
+        events.emit('mail');
       });
     },
   });
@@ -38,6 +40,7 @@ export async function startSmtpServer() {
   return {
     url: `smtp://${USERNAME}:${encodeURIComponent(PASSWORD)}@127.0.0.1:${port}`,
     mails,
+    waitForNextMail: () => once(events, 'mail'),
     responseCodeByRecipient,
     close: () => new Promise<void>((resolve) => server.close(resolve)),
   };

@@ -44,11 +44,11 @@ export async function startProductionStack(cleanups: Cleanup[]) {
   });
 
   const ports = await findFreePorts();
-  const getFunctionUrl = (name: string) => `http://127.0.0.1:${ports.functions}/${PROJECT_ID}/${REGION}/${name}/v1`;
+  const functionsUrl = `http://127.0.0.1:${ports.functions}/${PROJECT_ID}/${REGION}`;
   const variables = {
     REGION,
     API_MIN_INSTANCES: '1',
-    API_URL: getFunctionUrl('api'),
+    API_URL: `${functionsUrl}/api/v1`,
     INBOUND_MAIL_DOMAIN: 'alerts.example.com',
     PUSH_GATEWAY_URL: gorush.url,
     IOS_BUNDLE_ID: 'com.example.rousewell',
@@ -69,7 +69,12 @@ export async function startProductionStack(cleanups: Cleanup[]) {
   const emulators = await startEmulators({ deployment, projectId: PROJECT_ID, ports, variables, secrets });
   cleanups.push(emulators.stop);
 
-  const relayEnvironment = { API_URL: getFunctionUrl('mail'), SMTP_HOST: '127.0.0.1', SMTP_PORT: '0', SMTP_TLS: 'off' };
+  const relayEnvironment = {
+    API_URL: `${functionsUrl}/mail/v1`,
+    SMTP_HOST: '127.0.0.1',
+    SMTP_PORT: '0',
+    SMTP_TLS: 'off',
+  };
   const relay = await startServer(startRelay(parseRelayConfig({ ...relayEnvironment, MAIL_RELAY_SECRET }), console));
 
   Object.assign(process.env, {
@@ -80,7 +85,13 @@ export async function startProductionStack(cleanups: Cleanup[]) {
   const context = createProductionContext({ ...variables, ...secrets });
   cleanups.push(() => context.db.firestore.terminate());
 
-  return { context, deployment, gorush, smsGateway, voiceGateway, mailServer, smtpPort: relay.port };
+  /** The emulator fires no schedule. The run outlasts the tests, so stopping the emulator ends its request. */
+  function startSchedulerRun(): void {
+    const options = { method: 'POST', headers: { 'Content-Type': 'application/json' }, body: '{}' };
+    fetch(`${functionsUrl}/schedulerEven-0`, options).catch(() => null);
+  }
+
+  return { startSchedulerRun, context, deployment, gorush, smsGateway, voiceGateway, mailServer, smtpPort: relay.port };
 }
 
 export type ProductionStack = Awaited<ReturnType<typeof startProductionStack>>;
