@@ -9,6 +9,7 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('zustand', () => jest.requireActual('./store-registry').createZustandMock());
+jest.mock('expo-video', () => jest.requireActual('./video-mock'));
 
 jest.mock('expo-crypto', () => ({
   getRandomBytes: (byteCount: number) => crypto.getRandomValues(new Uint8Array(byteCount)),

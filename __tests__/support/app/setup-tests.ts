@@ -14,3 +14,17 @@ configure({ asyncUtilTimeout: 15_000 });
 beforeAll(() => {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 });
+
+// Libraries leave timers of several minutes behind, such as TanStack Query's cache expiry, which would keep Jest alive.
+const timers: NodeJS.Timeout[] = [];
+for (const name of ['setTimeout', 'setInterval'] as const) {
+  const startTimer = new Proxy(globalThis[name], {
+    apply(target, _, args) {
+      const timer: NodeJS.Timeout = Reflect.apply(target, globalThis, args);
+      timers.push(timer);
+      return timer;
+    },
+  });
+  Object.assign(globalThis, { [name]: startTimer });
+}
+afterAll(() => timers.forEach(clearTimeout));
