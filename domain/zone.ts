@@ -58,3 +58,8 @@ export function getDaysPeriod(zone: Zone, date: string, dayCount: number): Perio
     end: getZoneInstant(zone, addCalendarDays(date, dayCount), '00:00'),
   };
 }
+
+/** Returns the Monday of the week of `date`. */
+export function getWeekStartDate(date: string): string {
+  return addCalendarDays(date, 1 - getIsoWeekday(date));
+}

@@ -1,0 +1,58 @@
+import type { Member } from '@/domain/member';
+import { compareByStart, containsTime, getDurationMs, mergePeriods } from '@/domain/period';
+import type { Shift } from '@/domain/shift';
+import type { Zone } from '@/domain/zone';
+import { formatNearbyTime } from './schedule-text';
+
+interface DutyStatusInput {
+  member: Pick<Member, 'id' | 'onDutySince'>;
+  /** The team's current and upcoming shifts. */
+  shifts: readonly Shift[];
+  zone: Zone;
+  now: Date;
+  getShiftName(shift: Shift): string;
+  getFirstName(userId: string): string;
+}
+
+export interface DutyStatus {
+  description: string;
+  /** How much of the current shift has passed, from 0 to 1. Null outside a shift. */
+  progress: number | null;
+  /** Since the toggle went on, or else since the shift began. Null while off duty. */
+  elapsedMs: number | null;
+}
+
+/** Describes the member's current shift, or else their session or their next shift. */
+export function getDutyStatus({ member, shifts, zone, now, getShiftName, getFirstName }: DutyStatusInput): DutyStatus {
+  const primaryShifts = shifts.filter(({ tier }) => tier === 'primary').sort(compareByStart);
+  const ownShifts = primaryShifts.filter(({ userId }) => userId === member.id);
+  const currentShift = ownShifts.find((shift) => containsTime(shift, now));
+  // Consecutive shifts count as one, since the member stays on duty between them.
+  const currentPeriod = mergePeriods(ownShifts).find((period) => containsTime(period, now));
+  const dutyStart = member.onDutySince ?? currentPeriod?.start;
+  const elapsedMs = dutyStart ? now.getTime() - dutyStart.getTime() : null;
+  const formatTime = (time: Date) => formatNearbyTime(zone, time, now);
+
+  if (currentShift && currentPeriod) {
+    const successor = primaryShifts.filter((shift) => containsTime(shift, currentPeriod.end)).at(-1);
+    const next = successor ? ` · ${getFirstName(successor.userId)} is next` : '';
+    return {
+      description: `${getShiftName(currentShift)} until ${formatTime(currentPeriod.end)}${next}`,
+      progress: getDurationMs({ start: currentPeriod.start, end: now }) / getDurationMs(currentPeriod),
+      elapsedMs,
+    };
+  }
+
+  const backupShift = shifts.find((shift) => shift.userId === member.id && containsTime(shift, now));
+  const nextShift = ownShifts.find(({ start }) => start > now);
+  const facts = [
+    member.onDutySince && `Since ${formatTime(member.onDutySince)}`,
+    backupShift && `Backup until ${formatTime(backupShift.end)}`,
+    nextShift && `Next shift ${formatTime(nextShift.start)}`,
+  ];
+  return {
+    description: facts.filter(Boolean).join(' · ') || 'Switch on to get on-duty alerts',
+    progress: null,
+    elapsedMs,
+  };
+}
