@@ -1,10 +1,13 @@
 import type { Plan } from '@/domain/plan';
 import type { Billing } from '@/lib/services/billing';
 
-/** Returns a set plan. */
+/** Returns a set plan, and completes every purchase at once. */
 export class FakeBilling implements Billing {
   plan: Plan = 'standard';
   isReachable = true;
+
+  /** `onPurchase` stands in for the billing event that makes the server write the plan. */
+  constructor(private readonly onPurchase: (plan: Plan) => Promise<unknown> = async () => undefined) {}
 
   async getPlan() {
     this.assertReachable();
@@ -13,7 +16,9 @@ export class FakeBilling implements Billing {
 
   async purchase(planId: Plan) {
     this.assertReachable();
+    await this.onPurchase(planId);
     this.plan = planId;
+    return 'started' as const;
   }
 
   restore() {

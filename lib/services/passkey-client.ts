@@ -1,9 +1,12 @@
-/** WebAuthn options and responses in their JSON form. The server produces the former and verifies the latter. */
-export type WebAuthnJson = Record<string, unknown>;
+import type { PasskeyOptions, PasskeyProof } from '@/domain/passkey';
 
-/** The phone's passkey API. Both ceremonies resolve to null when the user cancels. */
+/** `unavailable`: the phone holds no passkey for this server, or cannot create one. */
+export type PasskeyResult =
+  { status: 'completed'; credential: PasskeyProof['credential'] } | { status: 'cancelled' } | { status: 'unavailable' };
+
+/** The phone's passkey API. The server produces the options and verifies the credential. */
 export interface PasskeyClient {
   isSupported(): boolean;
-  createCredential(options: WebAuthnJson): Promise<WebAuthnJson | null>;
-  getCredential(options: WebAuthnJson): Promise<WebAuthnJson | null>;
+  createCredential(options: PasskeyOptions): Promise<PasskeyResult>;
+  getCredential(options: PasskeyOptions): Promise<PasskeyResult>;
 }

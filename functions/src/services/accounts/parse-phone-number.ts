@@ -9,8 +9,14 @@ export async function parsePhoneNumber(input: string, region?: string | null): P
   const text = input.normalize('NFKC').replace(/\p{Cf}/gu, '');
   const internationalText = text.replace(INTERNATIONAL_PREFIX_PATTERN, '+');
   const country = region && isSupportedCountry(region) ? region : undefined;
-  const candidates = [parsePhoneNumberFromString(text, country), parsePhoneNumberFromString(internationalText)];
-  const phoneNumber = candidates.find((candidate) => candidate?.isValid());
+  const withPlusSign = parsePhoneNumberFromString(`+${text}`);
+  const candidates = [
+    parsePhoneNumberFromString(text, country),
+    parsePhoneNumberFromString(internationalText),
+    country && withPlusSign?.country === country ? withPlusSign : undefined,
+  ].filter((candidate) => candidate?.isValid());
+  // A country code without its plus sign can also be read as a landline's area code, as 491… can in Germany.
+  const phoneNumber = candidates.find((candidate) => candidate?.getType() === 'MOBILE') ?? candidates[0];
 
   if (phoneNumber?.ext) return { status: 'invalid', message: "A number with an extension can't receive texts" };
   if (phoneNumber) return { status: 'parsed', phone: phoneNumber.number };

@@ -1,0 +1,6 @@
+import { usePendingProfilePhoto } from '@/hooks/accounts/useProfilePhoto';
+
+export function PendingPhotoEffect() {
+  usePendingProfilePhoto();
+  return null;
+}
