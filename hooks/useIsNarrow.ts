@@ -1,9 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
-const MIN_REGULAR_WIDTH = 375;
-
-/** True on a small phone, and on any phone whose text size leaves as little room. */
-export function useIsNarrow(): boolean {
+/** True if the window, measured in points of unscaled text, is narrower than `minWidth`. */
+export function useIsNarrow(minWidth: number): boolean {
   const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_REGULAR_WIDTH;
+  return width / fontScale < minWidth;
 }

@@ -10,9 +10,12 @@ import {
 } from '@/__tests__/support/app/alert-driver';
 import { server } from '@/__tests__/support/app/app-server';
 import { launchApp } from '@/__tests__/support/app/launch-app';
+import { createQueuedAlertAction } from '@/__tests__/support/queued-alert';
 import type { SampleTeamOptions } from '@/dev/server/create-sample-team';
 import { closeAlertEndpoint } from '@/domain/api/alert-endpoints';
 import { HOUR_MS, MINUTE_MS } from '@/domain/primitives';
+import { saveActions } from '@/lib/outbox/outbox-storage';
+import { createUserStorage } from '@/lib/user-storage';
 
 const TITLE = 'Pump 4 stopped';
 const openUrlSpy = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
@@ -186,15 +189,15 @@ describe('offline', () => {
   });
 
   test('says that a queued alert has notified nobody, and offers to call the teammate on duty', async () => {
-    const { app, ben } = await launchAsAna({ onDutyCount: 2 });
+    const { app, ana, ben } = await launchAsAna({ onDutyCount: 2 });
     await screen.findByText('No alerts');
     await app.setAirplaneMode(true);
-    await pressControl('New alert');
-    await pressControl(/Need help/);
+    await app.restart(() => saveActions(createUserStorage(ana.userId), [createQueuedAlertAction()]));
+    await pressControl(/^Need help,.*Nobody has been notified yet/);
 
     await pressControl('Call Ben Okafor');
 
-    expect(screen.getByText('Nobody has been notified yet')).toBeOnTheScreen();
+    expect(screen.getByRole('alert', { name: /Nobody has been notified yet/ })).toBeOnTheScreen();
     expect(screen.queryByLabelText('Call Mara Lindqvist')).toBeNull();
     expect(openUrlSpy).toHaveBeenLastCalledWith(`tel:${ben.phone}`);
   });

@@ -38,6 +38,20 @@ function recordAlertReads(): Set<string> {
   return alertIds;
 }
 
+/** Stubs hold only the queried fields, because the emulator's write time grows with the number of fields. */
+async function storeOldAlertStubs(teamId: string, count: number): Promise<void> {
+  const batchSize = 100;
+  for (let offset = 0; offset < count; offset += batchSize) {
+    const ids = Array.from({ length: batchSize }, (_, index) => `stub-${offset + index}`);
+    await server.setDocuments(
+      ids.map((id) => ({
+        path: `teams/${teamId}/alerts/${id}`,
+        data: { id, status: 'closed', createdAt: new Date(0) },
+      })),
+    );
+  }
+}
+
 const expectNoRow = (title: string) => waitFor(() => expect(screen.queryByLabelText(matchRow(title))).toBeNull());
 
 /** "Pump stopped" is open and major, "Disk full" is info and Ana's, and "Boiler down" is open and critical. */
@@ -201,10 +215,14 @@ test('reports a pull to refresh that cannot reach the server', async () => {
 
 describe('cost', () => {
   test('reads one page of 5,000 stored alerts for the first screen', async () => {
+    const { team, ana } = await createAlertTeam();
+    await storeHistory(team, await raiseAlert(team, { title: 'Pump stopped' }), 99);
+    await storeOldAlertStubs(team.teamId, 4900);
     const readAlertIds = recordAlertReads();
 
-    await launchWithHistory(4999);
+    await launchApp({ member: ana });
 
+    await findRow('Past alert 1');
     await screen.findByLabelText('Open: 1');
     expect(readAlertIds.size).toBe(ALERT_PAGE_SIZE);
   });

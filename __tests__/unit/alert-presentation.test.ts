@@ -1,3 +1,4 @@
+import { createQueuedAlertAction } from '@/__tests__/support/queued-alert';
 import type { Alert } from '@/domain/alert';
 import type { AuditEntry } from '@/domain/audit-entry';
 import { DEFAULT_ESCALATION_POLICY, MAX_REPEAT_COUNT, type RecipientSelector } from '@/domain/escalation-policy';
@@ -27,17 +28,9 @@ function createNames(roster: Member[]) {
 }
 
 function createAlert(fields: Partial<Alert> = {}): Alert {
-  const payload = {
-    alertId: 'pump',
-    location: null,
-    fields: { title: 'Pump stopped', text: '', severity: 'major', category: 'Machine', audience: 'on_duty' },
-  } as const;
-  const [alert] = getQueuedAlerts(
-    [{ id: 'create', type: 'createAlert', payload, createdAt: NOW, attempts: 0, status: 'sent' }],
-    ana,
-  );
+  const [alert] = getQueuedAlerts([createQueuedAlertAction()], ana);
   if (!alert) throw new Error('getQueuedAlerts returned no alert');
-  return { ...alert, escalationLevels: DEFAULT_ESCALATION_POLICY.levels, ...fields };
+  return { ...alert, title: 'Pump stopped', escalationLevels: DEFAULT_ESCALATION_POLICY.levels, ...fields };
 }
 
 describe('filterAlerts', () => {
@@ -96,6 +89,10 @@ describe('createAlertView', () => {
     );
 
     expect(view).toMatchObject({ alert: { ackBy: 'ben' }, pendingAction: undefined });
+  });
+
+  test('offers no acknowledgement of an alert that the server does not have yet', () => {
+    expect(createAlertView(createAlert(), [createQueuedAlertAction()], 'ana').canAcknowledge).toBe(false);
   });
 
   test('offers no status change once a closure is queued', () => {

@@ -1,9 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAppTheme } from '@/lib/theme/theme';
 import { radii, spacing } from '@/lib/theme/tokens';
 import type { Tone } from '@/lib/theme/tones';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const MIN_TILE_WIDTH = 80;
 
 interface StatTileProps {
   value: string;
@@ -14,9 +16,11 @@ interface StatTileProps {
 
 export function StatTile({ value, label, tone = 'neutral', onPress }: StatTileProps) {
   const { tint, border } = useAppTheme().tones[tone];
+  // In a wrapping row, large text moves a tile to the next line instead of breaking its words.
+  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   const tileProps = {
     'aria-label': `${label}: ${value}`,
-    style: [styles.tile, { backgroundColor: tint, borderColor: border }],
+    style: [styles.tile, { flexBasis, backgroundColor: tint, borderColor: border }],
     children: (
       <>
         <Text
@@ -38,5 +42,12 @@ export function StatTile({ value, label, tone = 'neutral', onPress }: StatTilePr
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, paddingHorizontal: 10, paddingVertical: spacing.sm, borderRadius: radii.tile, borderWidth: 1 },
+  tile: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: 10,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.tile,
+    borderWidth: 1,
+  },
 });

@@ -54,6 +54,7 @@ export function useAlertList(filter: AlertFilter) {
     alerts,
     loadedCount: query.data?.length ?? 0,
     hasMore,
+    isStoredOnly: isOffline || (query.isFromCache && !query.isLoading),
     isLoading: query.isLoading && !(isOffline && firstPage),
     error: query.error?.kind === 'network' && firstPage ? null : query.error,
     retry: query.retry,

@@ -38,7 +38,7 @@ export function createAlertView(storedAlert: Alert, actions: readonly OutboxActi
       creation ??
       (alert.status === 'closed' ? undefined : closure) ??
       (alert.status === 'open' ? acknowledgement : undefined),
-    canAcknowledge: alert.status === 'open' && !acknowledgement && !closure,
+    canAcknowledge: alert.status === 'open' && !creation && !acknowledgement && !closure,
     canClose: alert.status !== 'closed' && !closure,
   };
 }

@@ -1,8 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { z } from 'zod';
 import type { SampleTeam, SampleTeamOptions } from '@/dev/server/create-sample-team';
-import { type Alert, alertSchema } from '@/domain/alert';
-import { getAlertEndpoint, listAuditEntriesEndpoint } from '@/domain/api/alert-endpoints';
+import type { Alert } from '@/domain/alert';
+import { fromAlertResource, getAlertEndpoint, listAuditEntriesEndpoint } from '@/domain/api/alert-endpoints';
 import { getAlertsCollection } from '@/domain/collections';
 import { MINUTE_MS } from '@/domain/primitives';
 import { server } from './app-server';
@@ -34,7 +34,7 @@ export async function raiseAlert(
 /** Stores `count` closed alerts, one minute apart and older than the alert `templateId`, titled "Past alert 1" and up. */
 export async function storeHistory(team: SampleTeam, templateId: string, count: number): Promise<void> {
   const { path } = getAlertsCollection(team.teamId);
-  const template = alertSchema.parse(await server.getDocument(`${path}/${templateId}`));
+  const template = fromAlertResource(await getStoredAlert(team, templateId));
   const documents = Array.from({ length: count }, (_, index) => {
     const id = `past-${index + 1}`;
     const createdAt = new Date(template.createdAt.getTime() - (index + 1) * MINUTE_MS);

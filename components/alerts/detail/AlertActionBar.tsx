@@ -35,7 +35,7 @@ export function AlertActionBar({ view: { alert, canAcknowledge, canClose } }: { 
           {canClose && (
             <Button
               label="Close"
-              variant={canAcknowledge ? 'secondary' : 'primary'}
+              variant={alert.status === 'acknowledged' ? 'primary' : 'secondary'}
               size="large"
               onPress={() => setOverlay('closure')}
               style={styles.secondary}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { Button, Card, Row, Text } from '@/components/ui';
+import { StyleSheet, View } from 'react-native';
+import { Button, Card, Text } from '@/components/ui';
 import type { Alert } from '@/domain/alert';
 import { spacing } from '@/lib/theme/tokens';
 import { LinkedText } from './LinkedText';
@@ -16,12 +16,12 @@ export function AlertParams({ alert: { category, params } }: { alert: Alert }) {
   return (
     <Card>
       {rows.map(({ key, value }, index) => (
-        <Row key={index} justify="space-between" align="flex-start" isWrapping style={styles.row}>
+        <View key={index} style={styles.row}>
           <Text variant="bodySmall" color="textMuted">
             {key}
           </Text>
           <LinkedText text={value} variant="label" />
-        </Row>
+        </View>
       ))}
       {params.length > COLLAPSED_PARAM_COUNT && (
         <Button
@@ -34,4 +34,6 @@ export function AlertParams({ alert: { category, params } }: { alert: Alert }) {
   );
 }
 
-const styles = StyleSheet.create({ row: { columnGap: spacing.lg, rowGap: 0 } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.lg },
+});

@@ -77,6 +77,7 @@ export function AlertFeed() {
         }
         // A search with few matches is always at its end, and would otherwise load the whole history.
         onEndReached={hasLocalCriteria(filter) ? undefined : list.loadMore}
+        onEndReachedThreshold={0.4}
         onRefresh={refreshAlerts}
         refreshing={isRefreshing}
         onViewableItemsChanged={trackVisibleRows}
@@ -106,6 +107,6 @@ export function AlertFeed() {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.md },
+  header: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
   footer: { height: FAB_CLEARANCE },
 });

@@ -11,11 +11,12 @@ const STATUS_OPTIONS = [
   { value: 'all', label: 'All' },
 ] as const;
 
+const MIN_SINGLE_ROW_WIDTH = 375;
 const DESCENDING_SEVERITIES = [...SEVERITIES].reverse();
 
 export function AlertFilterBar({ filter, onChange }: { filter: AlertFilter; onChange: (filter: AlertFilter) => void }) {
   const [isSearchOpen, setIsSearchOpen] = useState(false);
-  const isNarrow = useIsNarrow();
+  const isNarrow = useIsNarrow(MIN_SINGLE_ROW_WIDTH);
   // A criterion is never active while its control is hidden.
   const isExpanded = isSearchOpen || filter.severity !== null || hasLocalCriteria(filter);
 

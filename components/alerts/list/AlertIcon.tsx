@@ -1,9 +1,7 @@
-import { IconTile, type IconName } from '@/components/ui';
+import { IconTile } from '@/components/ui';
 import type { Alert } from '@/domain/alert';
-import type { Severity } from '@/domain/severity';
 import { useSession } from '@/hooks/session/useSession';
-
-const SEVERITY_ICONS: Record<Severity, IconName> = { info: 'information', major: 'alert', critical: 'alert-octagon' };
+import { SEVERITY_ICONS } from '../severity-options';
 
 /** The icon of the alert's category, or of its severity if the team has no such category. */
 export function AlertIcon({ alert, isPulsing }: { alert: Alert; isPulsing: boolean }) {

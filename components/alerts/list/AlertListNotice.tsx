@@ -2,13 +2,11 @@ import { Banner } from '@/components/ui';
 import type { AlertList } from '@/hooks/alerts/useAlertList';
 import { type AlertFilter, hasLocalCriteria } from '@/lib/alerts/alert-filter';
 import { formatCount } from '@/domain/text';
-import { useIsOffline } from '@/lib/stores/connectivity-store';
 
 const SEARCHED_FIELDS = 'In title, text, source, category and parameters.';
 
 /** Says when the rows are not the whole answer: the listener has failed, or a search covers only part of the history. */
 export function AlertListNotice({ list, filter }: { list: AlertList; filter: AlertFilter }) {
-  const isOffline = useIsOffline();
   if (list.error) {
     if (list.alerts.length === 0) return null;
     return (
@@ -26,7 +24,7 @@ export function AlertListNotice({ list, filter }: { list: AlertList; filter: Ale
   const message =
     filter.searchText.trim() === '' ? 'Shows those that you have, or that were assigned to you.' : SEARCHED_FIELDS;
   const bannerProps = { tone: 'neutral', icon: 'text-search', message } as const;
-  if (isOffline) return <Banner {...bannerProps} title="Searched the alerts saved on this phone" />;
+  if (list.isStoredOnly) return <Banner {...bannerProps} title="Searched the alerts saved on this phone" />;
   if (!list.hasMore && !list.isLoading) return <Banner {...bannerProps} title="Searched the whole history" />;
   return (
     <Banner

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Button, Column, Icon, Text, Touchable } from '@/components/ui';
+import { Button, Column, IconTile, Row, Text, Touchable } from '@/components/ui';
 import type { Alert } from '@/domain/alert';
 import { useAlertView } from '@/hooks/alerts/useAlertView';
 import { useRowAnnouncement } from '@/hooks/alerts/useRowAnnouncement';
 import { useStatusChange } from '@/hooks/alerts/useStatusChange';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { createThemedStyles } from '@/lib/theme/themed-styles';
 import { radii, spacing } from '@/lib/theme/tokens';
 import { StatusPill } from '../StatusPill';
@@ -14,6 +15,8 @@ import { AlertRowCaption } from './AlertRowCaption';
 import { CriticalBanner } from './CriticalBanner';
 import { NewRowHighlight } from './NewRowHighlight';
 import { SwipeActions } from './SwipeActions';
+
+const MIN_TRAILING_PILL_WIDTH = 310;
 
 interface AlertRowProps {
   alert: Alert;
@@ -36,6 +39,7 @@ export const AlertRow = memo(function AlertRow({
   const view = useAlertView(storedAlert);
   const { alert, canAcknowledge, canClose } = view;
   const announcement = useRowAnnouncement(view);
+  const isNarrow = useIsNarrow(MIN_TRAILING_PILL_WIDTH);
   const isUrgent = alert.severity === 'critical' && alert.status === 'open';
 
   const acknowledgeAlert = () => changeStatus('acknowledge', [alert.id]);
@@ -70,19 +74,27 @@ export const AlertRow = memo(function AlertRow({
           onLongPress={canClose ? toggleSelection : undefined}
           style={styles.summary}
         >
-          {isSelecting && canClose && (
-            <Icon name={isSelected ? 'check-circle' : 'circle-outline'} color={isSelected ? 'text' : 'textMuted'} />
+          {isSelected ? (
+            <IconTile icon="check-bold" tone="neutral" />
+          ) : (
+            <AlertIcon alert={alert} isPulsing={isUrgent} />
           )}
-          <AlertIcon alert={alert} isPulsing={isUrgent} />
           <Column isFlexible style={styles.texts}>
             <Text variant={isUrgent ? 'heading' : 'bodyStrong'} numberOfLines={2}>
               {alert.title}
             </Text>
             <AlertRowCaption view={view} hasBanner={isUrgent} />
+            {isNarrow && (
+              <Row>
+                <StatusPill view={view} isCompact />
+              </Row>
+            )}
           </Column>
-          <View style={styles.status}>
-            <StatusPill view={view} isCompact />
-          </View>
+          {!isNarrow && (
+            <View style={styles.status}>
+              <StatusPill view={view} isCompact />
+            </View>
+          )}
         </Touchable>
         {isUrgent && canAcknowledge && !isSelecting && (
           <Button
@@ -103,7 +115,7 @@ export const AlertRow = memo(function AlertRow({
 const useStyles = createThemedStyles(({ colors, tones }) => ({
   card: { borderRadius: radii.card, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
   urgentCard: { borderWidth: 2, borderColor: tones.critical.fill, boxShadow: `0 4px 14px ${tones.critical.glow}` },
-  selectedCard: { borderColor: colors.primary },
+  selectedCard: { borderColor: colors.primary, backgroundColor: colors.muted },
   summary: {
     flexDirection: 'row',
     alignItems: 'center',

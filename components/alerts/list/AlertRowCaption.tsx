@@ -9,6 +9,8 @@ import { formatAge } from '@/lib/format/time';
 
 const AGE_INTERVAL_MS = 15 * SECOND_MS;
 
+const preventWrapping = (text: string) => text.replace(/ /g, '\u00a0');
+
 /** With `hasBanner`, the row's banner already shows the severity and any warning. */
 export function AlertRowCaption({
   view: { alert, pendingAction },
@@ -23,8 +25,8 @@ export function AlertRowCaption({
   const parts = [
     !hasBanner && SEVERITY_LABELS[alert.severity],
     alert.sourceName,
-    formatAge(alert.createdAt.getTime(), now.getTime()),
-    alert.occurrenceCount > 1 && `${alert.occurrenceCount} times`,
+    preventWrapping(formatAge(alert.createdAt.getTime(), now.getTime())),
+    alert.occurrenceCount > 1 && preventWrapping(`${alert.occurrenceCount} times`),
     alert.status === 'open' && alert.assigneeId && `for ${getName(alert.assigneeId)}`,
   ];
   return (

@@ -15,7 +15,7 @@ export function AlertStats({ onFilterChange }: { onFilterChange: (filter: AlertF
   const open = useOpenAlerts();
   const responseMs = useResponseTimeToday();
   return (
-    <Row align="stretch">
+    <Row align="stretch" isWrapping>
       <StatTile
         label="Critical"
         value={formatOpenCount(critical)}

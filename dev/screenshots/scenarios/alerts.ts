@@ -1,4 +1,5 @@
 import type { Page } from 'playwright-core';
+import { createQueuedAlertAction } from '@/__tests__/support/queued-alert';
 import type { Scenario, ScenarioContext } from '@/dev/screenshots/scenario';
 import type { Alert } from '@/domain/alert';
 import { getAlertsCollection } from '@/domain/collections';
@@ -50,6 +51,12 @@ function createDetailScenario(
   };
 }
 
+async function queueAlert({ page, member, failApi }: ScenarioContext) {
+  await failApi('/alerts');
+  const item = { key: `user/${member.id}/outbox`, value: JSON.stringify([createQueuedAlertAction()]) };
+  await page.evaluate(({ key, value }) => localStorage.setItem(key, value), item);
+}
+
 async function searchAlerts(page: Page, text: string) {
   await pressButton(page, 'Search and filter');
   await page.getByRole('searchbox').fill(text);
@@ -66,6 +73,7 @@ export const scenarios: Scenario[] = [
   },
   { name: 'list-search', run: ({ page }) => searchAlerts(page, 'line') },
   { name: 'list-no-match', run: ({ page }) => searchAlerts(page, 'turbine') },
+  { name: 'list-queued-alert', prepare: queueAlert },
   { name: 'list-scrolled', run: ({ scrollToEnd }) => scrollToEnd() },
   { name: 'list-warnings', team: 'fresh-demo', prepare: markWarnings },
   { name: 'list-long-text', team: 'fresh-demo', prepare: (context) => updateAlert(context, 'boiler', LONG_ALERT) },
@@ -125,14 +133,7 @@ export const scenarios: Scenario[] = [
       await pressButton(page, 'Acknowledge');
     },
   }),
-  {
-    name: 'detail-queued-alert',
-    async run({ page, goOffline }) {
-      await goOffline();
-      await pressButton(page, 'New alert');
-      await page.getByRole('button', { name: /Need help/ }).click();
-    },
-  },
+  { name: 'detail-queued-alert', prepare: queueAlert, run: ({ page }) => findRow(page, 'Need help').click() },
   { name: 'detail-not-found', run: ({ navigate }) => navigate('AlertDetail', { alertId: 'unknown' }) },
   {
     name: 'detail-loading',
