@@ -13,7 +13,7 @@ export function startPushRelay(push: FakePushService): void {
       afterMs = receivedAtMs;
       push.emit(payload);
     }
-    setTimeout(relayPushes, SECOND_MS);
+    setTimeout(() => void relayPushes(), SECOND_MS);
   }
 
   void relayPushes();

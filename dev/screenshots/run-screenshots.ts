@@ -7,7 +7,6 @@ import { TestServer } from '@/__tests__/support/test-server';
 import { launchChromium, openPhonePage } from '@/dev/preview/chromium';
 import { acquireMetro, shareMetro } from '@/dev/preview/metro';
 import { startPageServer } from '@/dev/preview/page-server';
-import { seedDemoTeam } from '@/dev/seed/seed-demo-team';
 import { type Lifecycle, runWithLifecycle } from '@/dev/stack/lifecycle';
 import { findFreePorts, LOOPBACK_ADDRESS } from '@/dev/stack/ports';
 import { checkPrerequisites } from '@/dev/stack/prerequisites';
@@ -15,7 +14,7 @@ import { StartupError } from '@/dev/stack/startup-error';
 import { captureScenario } from './capture-scenario';
 import { loadScenarios } from './load-scenarios';
 import { createPageControls } from './page-controls';
-import { prepareScenarioData } from './scenario-data';
+import { seedScenarioData } from './scenario-data';
 
 const flag = { type: 'boolean' } as const;
 const { values: flags, positionals: filters } = parseArgs({
@@ -61,7 +60,7 @@ async function takeScreenshots(lifecycle: Lifecycle): Promise<void> {
   lifecycle.defer(pageServer.stop);
   // Media URLs must be on the page's origin too.
   server.context.config.apiUrl = `${pageServer.url}/v1`;
-  const demo = await seedDemoTeam(server.context);
+  const prepareData = await seedScenarioData(server);
 
   const options = {
     pageUrl: pageServer.url,
@@ -71,7 +70,7 @@ async function takeScreenshots(lifecycle: Lifecycle): Promise<void> {
   for (const scenario of scenarios) {
     lifecycle.signal.throwIfAborted();
     const page = await openPhonePage(browser, flags.narrow ? 'narrow' : 'regular');
-    const data = await prepareScenarioData(server, scenario, demo);
+    const data = await prepareData(scenario);
     const context = { ...createPageControls(page, server.apiUrl), ...data, server };
     const problems = await captureScenario(scenario, context, options);
     await page.close();

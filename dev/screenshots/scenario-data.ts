@@ -28,7 +28,7 @@ async function selectTeam(server: TestServer, scenario: Scenario, sharedDemo: De
 }
 
 /** Sets the plan and the role for every scenario, which also undoes the previous scenario's. */
-export async function prepareScenarioData(
+async function prepareScenarioData(
   server: TestServer,
   scenario: Scenario,
   sharedDemo: DemoTeam,
@@ -40,4 +40,21 @@ export async function prepareScenarioData(
     transaction.update(membersCollection, member.id, { role });
   });
   return { team, demo, member: { ...member, role, userId: member.id } };
+}
+
+/** Seeds the shared demo team, and returns the function that prepares each scenario's data. */
+export async function seedScenarioData(server: TestServer) {
+  const sharedDemo = await seedDemoTeam(server.context);
+  const { firestore } = server.context.db;
+  const emailClaims = firestore.collection('emailClaims');
+  const sharedClaims = (await emailClaims.get()).docs;
+
+  return async (scenario: Scenario) => {
+    // Every seed uses the same email addresses, so only the scenario's own team may claim them.
+    const batch = firestore.batch();
+    (await emailClaims.get()).forEach(({ ref }) => batch.delete(ref));
+    if ((scenario.team ?? 'demo') === 'demo') sharedClaims.forEach((claim) => batch.set(claim.ref, claim.data()));
+    await batch.commit();
+    return prepareScenarioData(server, scenario, sharedDemo);
+  };
 }

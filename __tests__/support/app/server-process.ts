@@ -14,8 +14,12 @@ const commands = {
     firestoreHost: process.env.FIRESTORE_EMULATOR_HOST ?? '',
     authHost: process.env.FIREBASE_AUTH_EMULATOR_HOST ?? '',
   }),
-  // The emulator keeps the listeners of a disconnected client. It deletes the data, then fails to notify them.
-  stop: () => server.stop().catch(() => undefined),
+  async stop() {
+    // A request that the app sent just before it was killed fails once Firestore is terminated.
+    process.on('uncaughtException', () => undefined);
+    // The emulator keeps the listeners of a disconnected client. It deletes the data, then fails to notify them.
+    await server.stop().catch(() => undefined);
+  },
   createTeam: (options?: SampleTeamOptions) => server.createTeam(options),
   signIn: (member: { userId: string }) => server.signIn(member),
   request: (...args: Parameters<TestServer['request']>) => server.request(...args),
@@ -69,5 +73,7 @@ async function runCommand({ id, name, args }: CommandRequest): Promise<CommandRe
   }
 }
 
-process.on('message', async (request: CommandRequest) => process.send?.(await runCommand(request)));
+process.on('message', (request: CommandRequest) => {
+  void runCommand(request).then((response) => process.send?.(response));
+});
 process.on('disconnect', () => process.exit());

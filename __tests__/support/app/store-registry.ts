@@ -26,5 +26,5 @@ export async function resetStores(): Promise<void> {
   stores.forEach((store) => store.setState(store.getInitialState(), true));
   await AsyncStorage.clear();
   await AsyncStorage.multiSet(items.map(([key, value]) => [key, value ?? '']));
-  await Promise.all([...stores].map((store) => store.persist?.rehydrate()));
+  for (const store of stores) await store.persist?.rehydrate();
 }
