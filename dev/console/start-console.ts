@@ -5,7 +5,11 @@ import { z } from 'zod';
 import type { DevData } from '@/dev/seed/seed-dev-data';
 import { createSampleTeam, sampleTeamOptionsSchema } from '@/dev/server/create-sample-team';
 import type { RecordedSend } from '@/dev/server/recording-senders';
+import { planSchema } from '@/domain/plan';
+import { idSchema } from '@/domain/primitives';
 import type { ServerContext } from '@/functions/src/context';
+import { runTransaction } from '@/functions/src/db/run-transaction';
+import { setPlan } from '@/functions/src/services/billing/set-plan';
 import { renderPage } from './render-page';
 import { SAMPLE_ALERTS } from './sample-alerts';
 import { filterSends, sendFilterSchema, type LoggedSend } from './send-log';
@@ -23,6 +27,8 @@ interface DevConsole {
   markReady(devData: DevData, status: StackStatus): void;
   close(): void;
 }
+
+const planChangeSchema = z.object({ teamId: idSchema, plan: planSchema });
 
 /** Lets the browser preview, on another port of this machine, read the console. Other sites cannot. */
 const allowPreviewOrigin: RequestHandler = (request, response, next) => {
@@ -66,6 +72,11 @@ function createStackRoutes(context: ServerContext, sends: LoggedSend[], devData:
     })
     .post('/teams', async (request, response) => {
       response.status(201).json(await createSampleTeam(context, sampleTeamOptionsSchema.parse(request.body ?? {})));
+    })
+    .post('/plan', async (request, response) => {
+      const { teamId, plan } = planChangeSchema.parse(request.body);
+      await runTransaction(context, (transaction) => setPlan(transaction, teamId, plan));
+      response.sendStatus(204);
     })
     .post('/samples/:index', async (request, response, next) => {
       const sample = SAMPLE_ALERTS[Number(request.params.index)];

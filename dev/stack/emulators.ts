@@ -11,7 +11,7 @@ const MAX_WORKER_COUNT = 6;
 const READY_LINE = /All emulators ready/;
 const LOAD_FAILURE_LINE = /Failed to load function definition/;
 /** The CLI prefixes the functions' own output with ">", and its warnings and errors with these symbols. */
-const NOTEWORTHY_LINE = /^(>|⚠|⬢|Error)/;
+const NOTEWORTHY_LINE = /^(>|[⚠⬢] +(auth|firestore|functions)|Error)/;
 
 function getPersistenceArguments({ dataDirectory }: StackSettings): string[] {
   return dataDirectory ? ['--import', path.join(dataDirectory, 'emulators'), '--export-on-exit'] : [];
