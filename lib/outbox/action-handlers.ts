@@ -1,6 +1,7 @@
 import type { ActionHandler } from './action-handler';
 import { acknowledgeHandler } from './handlers/acknowledge';
 import { annotateHandler } from './handlers/annotate';
+import { attachPhotoHandler } from './handlers/attach-photo';
 import { chatMessageHandler } from './handlers/chat-message';
 import { closeHandler } from './handlers/close';
 import { createAlertHandler } from './handlers/create-alert';
@@ -10,6 +11,7 @@ import { setAlertLocationHandler } from './handlers/set-alert-location';
 const handlers = {
   acknowledge: acknowledgeHandler,
   annotate: annotateHandler,
+  attachPhoto: attachPhotoHandler,
   chatMessage: chatMessageHandler,
   close: closeHandler,
   createAlert: createAlertHandler,
