@@ -23,6 +23,10 @@ export const PRESET_ICONS = [
   'truck',
 ] as const;
 const presetIconSchema = z.enum(PRESET_ICONS);
+export type PresetIcon = z.infer<typeof presetIconSchema>;
+
+export const MAX_TEMPLATE_COUNT = 9;
+export const MAX_CATEGORY_COUNT = 12;
 
 export const categoryNameSchema = z
   .string()
@@ -48,6 +52,68 @@ export const alertTemplateSchema = z.object({
   audience: audienceSchema,
 });
 export type AlertTemplate = z.infer<typeof alertTemplateSchema>;
+
+const includesName = (names: readonly string[], name: string) =>
+  names.some((other) => other.toLowerCase() === name.toLowerCase());
+
+/** Validates a category that is to be listed with `otherCategories`. */
+export function createCategorySchema(otherCategories: readonly AlertCategory[]) {
+  const otherNames = otherCategories.map(({ name }) => name);
+  return alertCategorySchema.refine(({ name }) => !includesName(otherNames, name), {
+    path: ['name'],
+    error: 'Another category has this name',
+  });
+}
+
+/** Validates a template that is to be listed with `otherTemplates`. */
+export function createTemplateSchema(otherTemplates: readonly AlertTemplate[], categories: readonly AlertCategory[]) {
+  const otherTitles = otherTemplates.map(({ title }) => title);
+  return alertTemplateSchema
+    .refine(({ title }) => !includesName(otherTitles, title), {
+      path: ['title'],
+      error: 'Another template has this title',
+    })
+    .refine(({ id }) => otherTemplates.every((other) => other.id !== id), {
+      path: ['id'],
+      error: 'Another template has this id',
+    })
+    .refine(({ category }) => categories.some(({ name }) => name === category), {
+      path: ['category'],
+      error: "Choose one of your team's categories",
+    });
+}
+
+export const alertPresetsSchema = z
+  .object({
+    templates: z
+      .array(alertTemplateSchema)
+      .max(MAX_TEMPLATE_COUNT, `A team can have at most ${MAX_TEMPLATE_COUNT} templates`),
+    categories: z
+      .array(alertCategorySchema)
+      .min(1, 'Keep at least one category')
+      .max(MAX_CATEGORY_COUNT, `A team can have at most ${MAX_CATEGORY_COUNT} categories`),
+  })
+  .superRefine(
+    ({ templates, categories }, context) => {
+      function addIssues(itemPath: PropertyKey[], { error }: { error?: z.ZodError }) {
+        error?.issues.forEach(({ path, message }) =>
+          context.addIssue({ code: 'custom', path: [...itemPath, ...path], message }),
+        );
+      }
+      categories.forEach((category, index) =>
+        addIssues(['categories', index], createCategorySchema(categories.slice(0, index)).safeParse(category)),
+      );
+      templates.forEach((template, index) =>
+        addIssues(
+          ['templates', index],
+          createTemplateSchema(templates.slice(0, index), categories).safeParse(template),
+        ),
+      );
+    },
+    // The comparisons are quadratic, so they run only on lists within the limits.
+    { when: ({ issues }) => issues.length === 0 },
+  );
+export type AlertPresets = z.infer<typeof alertPresetsSchema>;
 
 export const DEFAULT_CATEGORIES: AlertCategory[] = [
   { name: 'Machine', icon: 'cog' },

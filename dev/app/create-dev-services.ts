@@ -10,6 +10,7 @@ import { FakeBilling } from './FakeBilling';
 import { FakeFileSharer } from './FakeFileSharer';
 import { FakePasskeyClient } from './FakePasskeyClient';
 import { FakePushService } from './FakePushService';
+import { createPreviewMediaStore } from './preview-media-store';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 import { PreviewNightMap } from './PreviewNightMap';
 
@@ -36,7 +37,7 @@ export async function createDevServices(status: StackStatus) {
     ...connections,
     ...(await loadDeviceServices(push)),
     push,
-    mediaStore: createApiMediaStore(connections.api),
+    mediaStore: IS_BROWSER ? createPreviewMediaStore(connections.api) : createApiMediaStore(connections.api),
     billing: new FakeBilling(),
     passkeys: new FakePasskeyClient(),
   } satisfies AppServices;

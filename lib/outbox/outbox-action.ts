@@ -26,6 +26,13 @@ export function isQueued({ status }: OutboxAction): boolean {
   return status === 'sending' || status === 'waiting';
 }
 
+/** An `upload` can take minutes, so it waits for earlier actions but holds no later `command` back. */
+export type Lane = 'command' | 'upload';
+
+export function getLane({ type }: OutboxAction): Lane {
+  return type === 'attachPhoto' ? 'upload' : 'command';
+}
+
 export function getActionAlertId({ payload }: OutboxAction): string | null {
   return 'alertId' in payload ? payload.alertId : null;
 }

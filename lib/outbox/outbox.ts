@@ -3,7 +3,7 @@ import { SECOND_MS } from '@/domain/primitives';
 import { isRetryableError } from '@/lib/api/api-error';
 import type { KeyValueStorage } from '@/lib/user-storage';
 import type { ActionPayloads } from './action-handlers';
-import { type ActionType, isQueued, type OutboxAction } from './outbox-action';
+import { type ActionType, getLane, isQueued, type Lane, type OutboxAction } from './outbox-action';
 import { loadActions, saveActions } from './outbox-storage';
 
 const SENT_RETENTION_MS = 3 * SECOND_MS;
@@ -32,23 +32,23 @@ const setStatus =
     actions.map((action) => (action.id === id ? { ...action, status } : action));
 
 const recordFailedAttempt =
-  (id: string): Change =>
+  (failed: OutboxAction): Change =>
   (actions) =>
     actions.map((action) =>
-      isQueued(action)
-        ? { ...action, status: 'waiting', attempts: action.attempts + Number(action.id === id) }
+      isQueued(action) && (getLane(failed) === 'command' || getLane(action) === 'upload')
+        ? { ...action, status: 'waiting', attempts: action.attempts + Number(action.id === failed.id) }
         : action,
     );
 
-/** One user's durable queue. It sends one action at a time, in order, until the server applies or rejects it. */
+/** One user's durable queue. Each lane sends one action at a time, in order, until the server applies or rejects it. */
 export class Outbox {
   readonly store = createStore<{ actions: OutboxAction[] }>(() => ({ actions: [] }));
 
   private isLoaded = false;
   private isRunning = false;
-  private isFlushing = false;
+  private readonly flushingLanes = new Set<Lane>();
   private lastChange: Promise<unknown> = Promise.resolve();
-  private retryTimer: ReturnType<typeof setTimeout> | undefined;
+  private readonly retryTimers = new Map<Lane, ReturnType<typeof setTimeout>>();
 
   constructor(private readonly dependencies: OutboxDependencies) {}
 
@@ -61,7 +61,7 @@ export class Outbox {
 
   stop(): void {
     this.isRunning = false;
-    clearTimeout(this.retryTimer);
+    this.retryTimers.forEach((timer) => clearTimeout(timer));
   }
 
   /** Resolves to true once the action is stored, and only then shows it to the screens. */
@@ -69,8 +69,8 @@ export class Outbox {
     const { generateId, getNow, onStorageFailure } = this.dependencies;
     const action = { id: generateId(), type, payload, createdAt: getNow(), attempts: 0 };
     const appendAction: Change = (actions) => {
-      const status = actions.some((queued) => queued.status === 'waiting') ? 'waiting' : 'sending';
-      return [...actions, { ...action, status } as OutboxAction];
+      const isBlocked = actions.some((queued) => queued.status === 'waiting' && getLane(queued) === 'command');
+      return [...actions, { ...action, status: isBlocked ? 'waiting' : 'sending' } as OutboxAction];
     };
     const isStored = await this.applyChange(appendAction, { requiresStorage: true });
     if (isStored) this.flush();
@@ -90,24 +90,31 @@ export class Outbox {
 
   /** Attempts the queue now instead of at the next retry time. */
   flush = (): void => {
-    if (!this.isFlushing) void this.sendQueuedActions();
+    void this.flushLane('command');
+    void this.flushLane('upload');
   };
 
-  private async sendQueuedActions(): Promise<void> {
-    this.isFlushing = true;
-    clearTimeout(this.retryTimer);
-    for (let action = this.getNextAction(); action; action = this.getNextAction()) {
+  private async flushLane(lane: Lane): Promise<void> {
+    if (this.flushingLanes.has(lane)) return;
+    this.flushingLanes.add(lane);
+    clearTimeout(this.retryTimers.get(lane));
+    for (let action = this.getNextAction(lane); action; action = this.getNextAction(lane)) {
       if ((await this.sendAction(action)) === 'retry') {
+        const retryLane = () => void this.flushLane(lane);
         const delayMs = Math.min(2 ** action.attempts * SECOND_MS, MAX_RETRY_DELAY_MS);
-        if (this.isRunning) this.retryTimer = setTimeout(this.flush, delayMs);
+        if (this.isRunning) this.retryTimers.set(lane, setTimeout(retryLane, delayMs));
         break;
       }
+      if (lane === 'command') void this.flushLane('upload');
     }
-    this.isFlushing = false;
+    this.flushingLanes.delete(lane);
   }
 
-  private getNextAction(): OutboxAction | undefined {
-    return this.isRunning ? this.store.getState().actions.find(isQueued) : undefined;
+  private getNextAction(lane: Lane): OutboxAction | undefined {
+    const queuedActions = this.isRunning ? this.store.getState().actions.filter(isQueued) : [];
+    // An upload starts only at the head of the queue, where its alert exists on the server.
+    const candidates = lane === 'upload' ? queuedActions.slice(0, 1) : queuedActions;
+    return candidates.find((action) => getLane(action) === lane);
   }
 
   private async sendAction(action: OutboxAction): Promise<'done' | 'retry'> {
@@ -116,7 +123,7 @@ export class Outbox {
       await send(action);
     } catch (error) {
       if (isRetryableError(error)) {
-        await this.applyChange(recordFailedAttempt(action.id));
+        await this.applyChange(recordFailedAttempt(action));
         return 'retry';
       }
       await this.applyChange(keepsRejected(action) ? setStatus(action.id, 'rejected') : removeAction(action.id));

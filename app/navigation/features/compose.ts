@@ -1,5 +1,9 @@
 import { defineScreen, type Feature } from '@/app/navigation/stack';
+import { NewAlertScreen } from '@/app/screens/modals/NewAlertScreen';
 import { PhotoScreen } from '@/app/screens/modals/PhotoScreen';
+import { AlertPresetsScreen } from '@/app/screens/settings/AlertPresetsScreen';
+import { CategoryEditorScreen } from '@/app/screens/settings/CategoryEditorScreen';
+import { TemplateEditorScreen } from '@/app/screens/settings/TemplateEditorScreen';
 
 export type ComposeParamList = {
   NewAlert: undefined;
@@ -11,5 +15,11 @@ export type ComposeParamList = {
 };
 
 export const composeFeature: Feature = {
-  screens: [defineScreen('Photo', PhotoScreen, { presentation: 'modal' })],
+  screens: [
+    defineScreen('NewAlert', NewAlertScreen, { presentation: 'modal' }),
+    defineScreen('Photo', PhotoScreen, { presentation: 'modal' }),
+    defineScreen('AlertPresets', AlertPresetsScreen),
+    defineScreen('TemplateEditor', TemplateEditorScreen, { presentation: 'modal' }),
+    defineScreen('CategoryEditor', CategoryEditorScreen, { presentation: 'modal' }),
+  ],
 };

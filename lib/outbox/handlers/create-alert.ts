@@ -1,11 +1,14 @@
 import type { z } from 'zod';
 import { createAlertEndpoint, type newAlertFieldsSchema } from '@/domain/api/alert-endpoints';
+import type { Position } from '@/lib/compose/device-location';
 import type { ActionHandler } from '@/lib/outbox/action-handler';
+
+export type NewAlertFields = z.output<typeof newAlertFieldsSchema>;
 
 interface CreateAlertPayload {
   alertId: string;
-  fields: z.output<typeof newAlertFieldsSchema>;
-  location: { lat: number; lon: number } | null;
+  fields: NewAlertFields;
+  location: Position | null;
 }
 
 export const createAlertHandler: ActionHandler<CreateAlertPayload> = {

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { SEVERITY_OPTIONS } from '@/components/alerts/severity-options';
+import { ChipGroup, FieldError, Section, SegmentedControl, TilePicker } from '@/components/ui';
+import type { Audience } from '@/domain/alert';
+import type { Severity } from '@/domain/severity';
+import { useSession } from '@/hooks/session/useSession';
+import { AUDIENCE_OPTIONS } from './choice-labels';
+
+interface ChoiceProps<Value> {
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+}
+
+export function SeverityChoice({ value, onChange }: ChoiceProps<Severity>) {
+  return (
+    <Section title="Severity">
+      <TilePicker label="Severity" options={SEVERITY_OPTIONS} value={value ?? null} onChange={onChange} />
+    </Section>
+  );
+}
+
+export function CategoryChoice({ value, onChange, error }: ChoiceProps<string> & { error?: string }) {
+  const options = useSession().team.categories.map(({ name, icon }) => ({ value: name, label: name, icon }));
+  // A draft keeps a category that a manager has since renamed or deleted.
+  const removedOptions = value && !options.some((option) => option.value === value) ? [{ value, label: value }] : [];
+  return (
+    <Section title="Category">
+      <ChipGroup label="Category" options={[...options, ...removedOptions]} value={value ?? null} onChange={onChange} />
+      <FieldError message={error} />
+    </Section>
+  );
+}
+
+export function AudienceChoice({ value, onChange, children }: ChoiceProps<Audience> & { children?: ReactNode }) {
+  return (
+    <Section title="Who gets it">
+      <SegmentedControl label="Who gets it" options={AUDIENCE_OPTIONS} value={value ?? null} onChange={onChange} />
+      {children}
+    </Section>
+  );
+}

@@ -1,0 +1,28 @@
+import type { AlertCategory, AlertPresets, AlertTemplate } from '@/domain/alert-presets';
+
+function replaceOrAppend<Item>(items: readonly Item[], item: Item, isReplaced: (other: Item) => boolean): Item[] {
+  return items.some(isReplaced) ? items.map((other) => (isReplaced(other) ? item : other)) : [...items, item];
+}
+
+export function putTemplate({ templates, categories }: AlertPresets, template: AlertTemplate): AlertPresets {
+  return { categories, templates: replaceOrAppend(templates, template, ({ id }) => id === template.id) };
+}
+
+/** Replaces the category named `previousName`, in its templates too, or else adds `category`. */
+export function putCategory(
+  { templates, categories }: AlertPresets,
+  category: AlertCategory,
+  previousName: string | undefined,
+): AlertPresets {
+  return {
+    categories: replaceOrAppend(categories, category, ({ name }) => name === previousName),
+    templates: templates.map((template) =>
+      template.category === previousName ? { ...template, category: category.name } : template,
+    ),
+  };
+}
+
+/** Swaps the item at `index`, which must be at least 1, with its predecessor. */
+export function moveItemUp<Item>(items: readonly Item[], index: number): Item[] {
+  return [...items.slice(0, index - 1), ...items.slice(index - 1, index + 1).reverse(), ...items.slice(index + 1)];
+}
