@@ -8,9 +8,9 @@ export const END_BEFORE_START_ISSUE = { path: ['end'], error: 'The end must be a
 
 export const memberIdSchema = z.string('Choose a member').min(1, 'Choose a member').pipe(idSchema);
 
-/** For a part of a shift, whose absent bounds are the shift's own. */
+/** True if a bound is absent, or failed to parse and so has its own message. */
 export function hasOrderedBounds({ start, end }: { start?: Date; end?: Date }): boolean {
-  return start === undefined || end === undefined || start < end;
+  return start instanceof Date && end instanceof Date ? start < end : true;
 }
 
 export const shiftInputSchema = z
@@ -35,7 +35,7 @@ export const listShiftsEndpoint = defineEndpoint({
   access: 'member',
   query: pageQuerySchema
     .extend({ from: isoDateTimeSchema, to: isoDateTimeSchema })
-    .refine(({ from, to }) => from < to, { ...END_BEFORE_START_ISSUE, path: ['to'] }),
+    .refine(({ from, to }) => hasOrderedBounds({ start: from, end: to }), { ...END_BEFORE_START_ISSUE, path: ['to'] }),
   status: 200,
   response: createPageSchema(shiftSchema),
 });
