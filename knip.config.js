@@ -18,10 +18,13 @@ module.exports = {
         ...workspacePackages.flatMap(({ dependencies }) => Object.keys(dependencies)),
         // Jest depends on it.
         'babel-jest',
+        // A peer dependency of the Expo modules that load sounds and fonts.
+        'expo-asset',
       ],
     },
     functions: { entry: ['src/index.ts'] },
     'smtp-relay': {},
   },
+  ignoreBinaries: ['prometheus-alertmanager'],
   ignoreExportsUsedInFile: true,
 };
