@@ -4,7 +4,13 @@ import { useMembers } from '@/hooks/session/useMembers';
 import { useSession } from '@/hooks/session/useSession';
 import { getPolicyTimeline, type PolicyStep } from '@/lib/policy/policy-timeline';
 
-const LEVEL_ICONS: IconName[] = ['numeric-1', 'numeric-2', 'numeric-3', 'numeric-4', 'numeric-5'];
+const LEVEL_ICONS: IconName[] = [
+  'numeric-1-circle',
+  'numeric-2-circle',
+  'numeric-3-circle',
+  'numeric-4-circle',
+  'numeric-5-circle',
+];
 
 function getAppearance({ kind }: PolicyStep, index: number): Pick<TimelineItem, 'icon' | 'tone'> {
   if (kind === 'repeat') return { icon: 'repeat', tone: 'neutral' };

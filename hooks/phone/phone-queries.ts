@@ -34,5 +34,5 @@ export function usePushToken() {
 /** Returns a function that reads the system's notification settings and the token again. */
 export function useRefreshPushState() {
   const queryClient = useQueryClient();
-  return useCallback(() => queryClient.invalidateQueries({ queryKey: [PUSH_STATE_KEY] }), [queryClient]);
+  return useCallback(() => void queryClient.invalidateQueries({ queryKey: [PUSH_STATE_KEY] }), [queryClient]);
 }

@@ -34,7 +34,7 @@ export function useDisplayedAlerts() {
     }
 
     void readNotificationCenter();
-    const subscriptions = [onAppForeground(readNotificationCenter), push.onReceive(addNotification)];
+    const subscriptions = [onAppForeground(() => void readNotificationCenter()), push.onReceive(addNotification)];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }, [push]);
 

@@ -10,7 +10,7 @@ export const REGISTRATION_MUTATION_KEY = ['register-device'];
 /** Compares what the system reports about this phone with the server's record of it. */
 export function useThisPhone() {
   const { installation } = useInstallation();
-  const { data: devices, isFromCache } = useDevices();
+  const { data: devices, isFromCache, error: devicesError } = useDevices();
   const { data: readiness, isPending: isReadinessPending } = usePushReadiness();
   const { data: pushToken, isError: hasTokenFailed } = usePushToken();
   // Signing out removes the device too, and that is not a revocation.
@@ -22,6 +22,7 @@ export function useThisPhone() {
   const device = devices?.find(({ id }) => id === installation?.id);
 
   function getRegistrationStatus(): RegistrationStatus {
+    if (!devices && devicesError?.kind === 'refused') return 'failed';
     if (!installation || !devices || isSigningOut) return 'checking';
     if (!device && installation.wasRegistered) return 'revoked';
     // While the system gives no token, for example offline, the one that the server holds stays valid.

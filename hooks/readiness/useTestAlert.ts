@@ -24,7 +24,7 @@ function useArrivedAlertIds(): (string | null)[] {
     const addArrival = ({ alertId }: { alertId: string | null }) => setAlertIds((previous) => [...previous, alertId]);
     const subscriptions = [
       push.onReceive(addArrival),
-      onAppForeground(async () => (await push.listDisplayedNotifications()).forEach(addArrival)),
+      onAppForeground(() => void push.listDisplayedNotifications().then((displayed) => displayed.forEach(addArrival))),
     ];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }, [push]);

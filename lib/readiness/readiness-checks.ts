@@ -31,7 +31,7 @@ export function createSettingsFix(setting: SystemSetting): ReadinessFix {
 }
 
 const PERMISSION_RESULTS: Record<PushReadiness['permission'], CheckResult> = {
-  granted: { status: 'ready', title: 'Notifications are on', message: 'Alerts show on the lock screen too.' },
+  granted: { status: 'ready', title: 'Notifications are on', message: 'Rousewell is allowed to alert you.' },
   undetermined: {
     status: 'blocked',
     title: 'Let alerts ring this phone',
