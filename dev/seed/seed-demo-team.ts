@@ -10,8 +10,8 @@ import { createAlertSteps } from './alert-steps';
 import { createChatSteps, HISTORIAN_CHAT, TEAM_CHAT } from './chat-steps';
 import { BOILER_SCRIPT, COLD_STORE_SCRIPT, FILTER_SCRIPT, GATE_SCRIPT, HISTORIAN_SCRIPT } from './current-alerts';
 import { createDemoTeam } from './demo-team';
-import { createDutySteps } from './duty-steps';
 import { PAST_ALERT_SCRIPTS } from './past-alerts';
+import { createScheduleSteps } from './schedule-steps';
 import { createPastContext, drainDueTasks, replayTimeline } from './timeline';
 
 const TEAM_AGE_MS = 30 * DAY_MS;
@@ -38,7 +38,7 @@ export async function seedDemoTeam(context: ServerContext) {
   const alertSteps = [boiler, coldStore, historian, gate, filter, ...pastAlerts].flatMap(({ steps }) => steps);
 
   await replayTimeline(context, now, [
-    ...createDutySteps(team, now),
+    ...createScheduleSteps(team, now),
     ...alertSteps,
     ...createChatSteps(team, () => team.teamId, TEAM_CHAT),
     ...createChatSteps(team, historian.getAlertId, HISTORIAN_CHAT),
