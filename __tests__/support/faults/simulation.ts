@@ -118,8 +118,10 @@ export class Simulation {
     return worker.hasCrashed() ? undefined : result;
   }
 
-  private listMembers(): Promise<Member[]> {
-    return listActiveMembers(this.server.context.db, this.source.teamId, (query) => query.orderBy('email'));
+  /** In a fixed order, since ids are random. */
+  private async listMembers(): Promise<Member[]> {
+    const members = await listActiveMembers(this.server.context.db, this.source.teamId);
+    return members.sort((member, other) => member.email.localeCompare(other.email));
   }
 
   /** The sender retries an event that got no answer, as monitoring tools do. */

@@ -8,6 +8,7 @@ import { gatewayRoutes } from './gateway-routes';
 import { healthRoutes } from './health-routes';
 import { mailRoutes } from './mail-routes';
 import { mediaRoutes } from './media-routes';
+import { createOpenApiRoute } from './openapi-route';
 import { policyRoutes } from './policy-routes';
 import { presetRoutes } from './preset-routes';
 import { reportRoutes } from './report-routes';
@@ -15,8 +16,7 @@ import { sourceRoutes } from './source-routes';
 import { teamRoutes } from './team-routes';
 import { webhookRoutes } from './webhook-routes';
 
-/** The routes of the `api` function. */
-export const apiRoutes: Route[] = [
+const featureRoutes: Route[] = [
   ...webhookRoutes,
   ...alertRoutes,
   ...alertQueryRoutes,
@@ -32,6 +32,9 @@ export const apiRoutes: Route[] = [
   ...gatewayRoutes,
   ...healthRoutes,
 ];
+
+/** The routes of the `api` function. */
+export const apiRoutes: Route[] = [...featureRoutes, createOpenApiRoute(featureRoutes, mailRoutes)];
 
 /** The routes of the `mail` function, which has the memory for a 25 MB message. */
 export const mailFunctionRoutes: Route[] = mailRoutes;

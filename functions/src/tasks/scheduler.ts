@@ -1,32 +1,36 @@
 import { addMilliseconds } from 'date-fns/addMilliseconds';
-import pLimit from 'p-limit';
+import pLimit, { type LimitFunction } from 'p-limit';
 import { SECOND_MS } from '@/domain/primitives';
 import type { ServerContext } from '../context';
 import { describeError } from '../describe-error';
 import { runTask } from './run-task';
 import { recordSchedulerRun } from './scheduler-status';
-import { tasksCollection } from './task';
+import { type Task, tasksCollection } from './task';
 
 /** Longer than the minute between two runs, so that one run is always listening. */
 export const SCHEDULER_WINDOW_MS = 75 * SECOND_MS;
+/** Per task type, so that tasks which wait for a slow outside service cannot delay escalations. */
 const MAX_CONCURRENT_TASK_COUNT = 64;
 /** Bounds memory. The listener receives later tasks as earlier ones are deleted. */
 const MAX_LOADED_TASK_COUNT = 5000;
 
 /** Listens for `windowMs` to the tasks that are due within that window, and runs each at its due time. */
 export async function runScheduler(context: ServerContext, windowMs = SCHEDULER_WINDOW_MS): Promise<void> {
-  const limitConcurrency = pLimit(MAX_CONCURRENT_TASK_COUNT);
+  const limitByType = new Map<string, LimitFunction>();
   const timers = new Map<string, NodeJS.Timeout>();
   const runs = new Set<Promise<void>>();
   let isListening = true;
 
-  function runWhenDue(taskId: string, dueAt: Date): void {
+  function runWhenDue(task: Task): void {
+    const { id: taskId, type, dueAt } = task;
     // A timer can fire a millisecond early, so the clock is checked again when it does.
     const delayMs = dueAt.getTime() - context.clock.now().getTime();
     if (delayMs > 0) {
-      timers.set(taskId, setTimeout(runWhenDue, delayMs, taskId, dueAt));
+      timers.set(taskId, setTimeout(runWhenDue, delayMs, task));
       return;
     }
+    const limitConcurrency = limitByType.get(type) ?? pLimit(MAX_CONCURRENT_TASK_COUNT);
+    limitByType.set(type, limitConcurrency);
     const run = limitConcurrency(() => (isListening ? runTask(context, taskId) : undefined))
       .catch((error) => context.logger.error('task left for the next run', { taskId, ...describeError(error) }))
       .finally(() => runs.delete(run));
@@ -41,7 +45,7 @@ export async function runScheduler(context: ServerContext, windowMs = SCHEDULER_
       const unsubscribe = dueTasks.onSnapshot((snapshot) => {
         for (const { type, doc } of snapshot.docChanges()) {
           clearTimeout(timers.get(doc.id));
-          if (type !== 'removed') runWhenDue(doc.id, tasksCollection.schema.parse(doc.data()).dueAt);
+          if (type !== 'removed') runWhenDue(tasksCollection.schema.parse(doc.data()));
         }
       }, reject);
       setTimeout(() => resolve(unsubscribe()), windowMs);
