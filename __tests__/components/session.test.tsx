@@ -1,14 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { server } from '@/__tests__/support/app/app-server';
 import { launchApp } from '@/__tests__/support/app/launch-app';
+import { createAlertEndpoint, getAlertEndpoint } from '@/domain/api/alert-endpoints';
+import type { AppServices } from '@/lib/services/app-services';
 import { getServerNow } from '@/lib/stores/clock-store';
 
-async function launchAsMember() {
+async function launchAsMember(services?: Partial<Pick<AppServices, 'NightMap'>>) {
   const team = await server.createTeam({ memberCount: 2 });
   const [, member] = team.members;
   if (!member) throw new Error('createTeam returned fewer than 2 members');
-  return { team, member, app: await launchApp({ member }) };
+  return { team, member, app: await launchApp({ member, services }) };
 }
 
 async function getUserStorageKeys() {
@@ -55,4 +58,69 @@ test("follows the server's clock when the phone's is wrong, also after an offlin
   await app.restart();
 
   expect(getServerNow().toISOString()).toMatch(/^2031-06-01T12:0/);
+});
+
+test('opens the alert that a link names', async () => {
+  const { app, member } = await launchAsMember();
+  const alert = await server.call(member, createAlertEndpoint, { body: { title: 'Pump 4 stopped' } });
+  jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(`rousewell://alerts/${alert.id}`);
+
+  await app.restart();
+
+  expect(app.getRoute()).toMatchObject({ name: 'AlertDetail', params: { alertId: alert.id } });
+});
+
+test('still acknowledges from a notification while a screen has crashed', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const { app, member } = await launchAsMember({
+    NightMap: () => {
+      throw new Error('NightMap failed to render');
+    },
+  });
+  await app.waitForPushToken();
+  const body = { title: 'Pump 4 stopped', audience: 'team', lat: 53.5, lon: 9.9 } as const;
+  const params = { alertId: (await server.call(member, createAlertEndpoint, { body })).id };
+  await app.navigate('AlertDetail', params);
+  await screen.findByText('This screen stopped working');
+
+  const pushes = await app.deliverPushes();
+  act(() => pushes.forEach((push) => app.push.acknowledge(push)));
+
+  await waitFor(async () =>
+    expect((await server.call(member, getAlertEndpoint, { params })).ackBy).toBe(member.userId),
+  );
+  consoleError.mockRestore();
+});
+
+describe('sign-out', () => {
+  async function pressSignOut(app: Awaited<ReturnType<typeof launchApp>>) {
+    await app.navigate('Settings');
+    await userEvent.press(await screen.findByRole('button', { name: /^Sign out/ }));
+  }
+
+  test('asks first while an action is queued', async () => {
+    const { app, member } = await launchAsMember();
+    await server.call(member, createAlertEndpoint, { body: { title: 'Pump 4 stopped', severity: 'critical' } });
+    const acknowledgeButton = await screen.findByRole('button', { name: /^Acknowledge\b/ });
+    await app.setAirplaneMode(true);
+    await userEvent.press(acknowledgeButton);
+    await screen.findByText('1 action will be sent when you reconnect');
+
+    await pressSignOut(app);
+
+    expect(await screen.findByText(/discards 1 action/)).toBeOnTheScreen();
+    expect(app.getServices().auth.currentUser).not.toBeNull();
+  });
+
+  test('unregisters the phone and leaves no team data on it', async () => {
+    const { app } = await launchAsMember();
+    await app.waitForPushToken();
+    const { token } = app.push;
+
+    await pressSignOut(app);
+
+    await waitFor(() => expect(app.getServices().auth.currentUser).toBeNull());
+    expect(await getUserStorageKeys()).toEqual([]);
+    expect(await server.getDocuments('devices')).not.toContainEqual(expect.objectContaining({ pushToken: token }));
+  });
 });

@@ -25,7 +25,7 @@ export function OfflineBanner() {
       tone="major"
       icon="cloud-sync-outline"
       title="Reconnecting"
-      message={`${queuedCount} will be sent when Rousewell answers`}
+      message={`${queuedCount} not sent yet`}
       action={{ label: 'Send now', onPress: outbox.flush }}
     />
   );

@@ -28,6 +28,8 @@ async function reachState(scenario: Scenario, context: ScenarioContext, pageUrl:
     await page.waitForFunction(() => devControls.navigation.isReady());
   }
   await scenario.run?.(context);
+  // A phone has no hover state.
+  await page.mouse.move(0, 0);
   await waitUntilLoaded(page);
 }
 
