@@ -1,7 +1,8 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/primitives';
+import { formatList } from '@/domain/text';
 import { formatDuration, formatTimer } from '@/lib/format/duration';
 import { formatAge, formatDateTime, formatDay } from '@/lib/format/time';
-import { formatList, getInitials } from '@/lib/format/words';
+import { getInitials } from '@/lib/format/words';
 
 const NOW_MS = new Date(2027, 0, 11, 3, 12).getTime();
 

@@ -43,10 +43,12 @@ export function useAlertList(filter: AlertFilter) {
   const firstPage = useLiveQuery(collection, FIRST_PAGE_QUERY).data;
   const openAlerts = useOpenAlerts().alerts;
 
+  // Until the server confirms a first page, it may hold only what other listeners have fetched.
+  const isIncomplete = isOffline || (query.isFromCache && isFirstPage);
   const loadedAlerts = useMemo(() => {
-    const serverAlerts = query.data && !isOffline ? query.data : mergeAlerts(query.data, firstPage, openAlerts);
+    const serverAlerts = isIncomplete ? mergeAlerts(query.data, firstPage, openAlerts) : query.data;
     return mergeAlerts(getQueuedAlerts(actions, member), serverAlerts);
-  }, [query.data, isOffline, firstPage, openAlerts, actions, member]);
+  }, [query.data, isIncomplete, firstPage, openAlerts, actions, member]);
   const alerts = useMemo(() => filterAlerts(loadedAlerts, filter, member.id), [loadedAlerts, filter, member.id]);
 
   const hasMore = query.data !== undefined && query.data.length >= limit;

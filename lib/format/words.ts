@@ -1,5 +1,3 @@
-export { formatCount, formatList } from '@/domain/text';
-
 export function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -4,6 +4,7 @@ import { Column, IconButton, StackScreen } from '@/components/ui';
 import type { Alert } from '@/domain/alert';
 import { useAlertView } from '@/hooks/alerts/useAlertView';
 import { useRecordView } from '@/hooks/alerts/useRecordView';
+import { AlertMedia } from '../media/AlertMedia';
 import { AlertActionBar } from './AlertActionBar';
 import { AlertParams } from './AlertParams';
 import { AlertSummary } from './AlertSummary';
@@ -46,6 +47,7 @@ export function AlertDetail({ alert: storedAlert }: { alert: Alert }) {
         <WarningBanner alert={alert} />
         <OwnerBanner alert={alert} />
         {alert.nextEscalationAt && <EscalationCard alert={alert} deadline={alert.nextEscalationAt} />}
+        <AlertMedia alert={alert} />
         <AlertParams alert={alert} />
       </Column>
       <AnnotationList alert={alert} />
