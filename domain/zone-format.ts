@@ -19,11 +19,11 @@ export function formatZoneDateTime(zone: Zone, time: Date, datePattern?: string)
   return `${formatCalendarDate(getZoneDate(zone, time), datePattern)} ${formatZoneTime(zone, time)}`;
 }
 
-/** "Mon 22 Mar 22:00 – 06:00", with the date of the end too if the period lasts a day or more. */
+/** "Mon 22 Mar 22:00 – 06:00". A period of a day or more has both dates in full, whatever `datePattern` is. */
 export function formatZonePeriod(zone: Zone, period: Period, datePattern?: string): string {
-  const isShort = getDurationMs(period) < DAY_MS;
-  const end = isShort ? formatZoneTime(zone, period.end) : formatZoneDateTime(zone, period.end, datePattern);
-  return `${formatZoneDateTime(zone, period.start, datePattern)} – ${end}`;
+  return getDurationMs(period) < DAY_MS
+    ? `${formatZoneDateTime(zone, period.start, datePattern)} – ${formatZoneTime(zone, period.end)}`
+    : `${formatZoneDateTime(zone, period.start)} – ${formatZoneDateTime(zone, period.end)}`;
 }
 
 /** "New York time" for America/New_York. */

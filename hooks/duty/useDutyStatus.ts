@@ -14,11 +14,13 @@ export function useDutyStatus(zone: Zone | undefined, now: Date): DutyStatus | u
   const { member } = useSession();
   const { getMemberName } = useMembers();
   const { data: rotations } = useRotations();
-  const { shifts, error } = useShifts({ start: now, end: addDays(now, LOOKAHEAD_DAYS) });
+  const loadedUntil = addDays(now, LOOKAHEAD_DAYS);
+  const { shifts, error } = useShifts({ start: now, end: loadedUntil });
   if (!zone || (!shifts && !error)) return undefined;
   return getDutyStatus({
     member,
     shifts: shifts ?? [],
+    loadedUntil,
     zone,
     now,
     getShiftName: ({ rotationId }) => rotations?.find(({ id }) => id === rotationId)?.name ?? 'Shift',

@@ -6,8 +6,9 @@ import { formatNearbyTime } from './schedule-text';
 
 interface DutyStatusInput {
   member: Pick<Member, 'id' | 'onDutySince'>;
-  /** The team's current and upcoming shifts. */
+  /** The team's shifts from `now` to `loadedUntil`. */
   shifts: readonly Shift[];
+  loadedUntil: Date;
   zone: Zone;
   now: Date;
   getShiftName(shift: Shift): string;
@@ -23,19 +24,21 @@ export interface DutyStatus {
 }
 
 /** Describes the member's current shift, or else their session or their next shift. */
-export function getDutyStatus({ member, shifts, zone, now, getShiftName, getFirstName }: DutyStatusInput): DutyStatus {
+export function getDutyStatus(input: DutyStatusInput): DutyStatus {
+  const { member, shifts, loadedUntil, zone, now, getShiftName, getFirstName } = input;
   const primaryShifts = shifts.filter(({ tier }) => tier === 'primary').sort(compareByStart);
   const ownShifts = primaryShifts.filter(({ userId }) => userId === member.id);
   const currentShift = ownShifts.find((shift) => containsTime(shift, now));
-  // Consecutive shifts count as one, since the member stays on duty between them.
-  const currentPeriod = mergePeriods(ownShifts).find((period) => containsTime(period, now));
+  // Consecutive shifts count as one, unless they continue beyond what is loaded, so that their end is unknown.
+  const currentPeriod =
+    mergePeriods(ownShifts).find((period) => containsTime(period, now) && period.end < loadedUntil) ?? currentShift;
   const dutyStart = member.onDutySince ?? currentPeriod?.start;
   const elapsedMs = dutyStart ? now.getTime() - dutyStart.getTime() : null;
   const formatTime = (time: Date) => formatNearbyTime(zone, time, now);
 
   if (currentShift && currentPeriod) {
     const successor = primaryShifts.filter((shift) => containsTime(shift, currentPeriod.end)).at(-1);
-    const next = successor ? ` · ${getFirstName(successor.userId)} is next` : '';
+    const next = successor && successor.userId !== member.id ? ` · ${getFirstName(successor.userId)} is next` : '';
     return {
       description: `${getShiftName(currentShift)} until ${formatTime(currentPeriod.end)}${next}`,
       progress: getDurationMs({ start: currentPeriod.start, end: now }) / getDurationMs(currentPeriod),

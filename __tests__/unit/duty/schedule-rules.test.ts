@@ -80,6 +80,7 @@ describe('the duty status', () => {
     getDutyStatus({
       member: { id: 'Ana', onDutySince },
       shifts,
+      loadedUntil: getTime(100),
       zone: { timeZone: 'UTC', initialOffsetMinutes: 0, transitions: [] },
       now: getTime(10),
       getShiftName: () => 'Early shift',
@@ -94,6 +95,12 @@ describe('the duty status', () => {
       progress: 0.25,
       elapsedMs: 2 * HOUR_MS,
     });
+  });
+
+  test("names the current shift's own end when the member's shifts continue beyond what is loaded", () => {
+    const shifts = [createTestShift('Ana', 8, 16), createTestShift('Ana', 16, 120)];
+
+    expect(getStatus(shifts).description).toBe('Early shift until 16:00');
   });
 
   test('names the session and the next shift outside a shift', () => {

@@ -18,6 +18,10 @@ export function CoverageFields() {
   const patternIndex = ROTATION_PATTERNS.findIndex(
     ({ fields }) => JSON.stringify([fields.weekdays, fields.dailyHours]) === coverageJson,
   );
+  const weekdayChipProps = {
+    values: weekdays.field.value ?? ALL_WEEKDAYS,
+    onChange: (days: number[]) => weekdays.field.onChange(days.length === ALL_WEEKDAYS.length ? null : days.sort()),
+  };
 
   function changeDailyHours(hours: RotationFields['dailyHours']) {
     dailyHours.field.onChange(hours);
@@ -39,12 +43,8 @@ export function CoverageFields() {
         <ChipGroup label="Pattern" options={PATTERN_OPTIONS} value={patternIndex} onChange={applyPattern} />
       </Section>
       <Section title="Days">
-        <MultiChipGroup
-          label="Days"
-          options={WEEKDAY_OPTIONS}
-          values={weekdays.field.value ?? ALL_WEEKDAYS}
-          onChange={(days) => weekdays.field.onChange(days.length === ALL_WEEKDAYS.length ? null : days.sort())}
-        />
+        <MultiChipGroup {...weekdayChipProps} label="Weekdays" options={WEEKDAY_OPTIONS.slice(0, 5)} />
+        <MultiChipGroup {...weekdayChipProps} label="Weekend" options={WEEKDAY_OPTIONS.slice(5)} />
         <FieldError message={weekdays.fieldState.error?.message} />
       </Section>
       <Section title="Hours">
