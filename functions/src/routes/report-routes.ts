@@ -1,3 +1,3 @@
-import type { Route } from '../http/route';
+import { calendarFeedRoutes } from './calendar-feed-routes';
 
-export const reportRoutes: Route[] = [];
+export const reportRoutes = [...calendarFeedRoutes];
