@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { SEVERITY_OPTIONS } from '@/components/alerts/severity-options';
-import { ChipGroup, FieldError, Section, SegmentedControl, TilePicker } from '@/components/ui';
+import { FieldError, Section, SegmentedControl, TilePicker } from '@/components/ui';
 import type { Audience } from '@/domain/alert';
 import type { Severity } from '@/domain/severity';
 import { useSession } from '@/hooks/session/useSession';
+import { ChipScroller } from './ChipScroller';
 import { AUDIENCE_OPTIONS } from './choice-labels';
 
 interface ChoiceProps<Value> {
@@ -25,7 +26,12 @@ export function CategoryChoice({ value, onChange, error }: ChoiceProps<string> &
   const removedOptions = value && !options.some((option) => option.value === value) ? [{ value, label: value }] : [];
   return (
     <Section title="Category">
-      <ChipGroup label="Category" options={[...options, ...removedOptions]} value={value ?? null} onChange={onChange} />
+      <ChipScroller
+        label="Category"
+        options={[...options, ...removedOptions]}
+        value={value ?? null}
+        onChange={onChange}
+      />
       <FieldError message={error} />
     </Section>
   );

@@ -14,7 +14,7 @@ export function LocationLine({ status, onRequest }: { status: LocationStatus; on
       icon: 'map-marker-question',
       iconColor: 'info',
       text: 'Show your team where you are',
-      detail: 'Your location is read only for alerts that you raise',
+      detail: 'Added only to alerts that you raise',
       action: allowAction,
     },
     denied: { ...UNAVAILABLE, detail: deniedDetail, action: allowAction },
@@ -29,7 +29,7 @@ export function LocationLine({ status, onRequest }: { status: LocationStatus; on
     },
     unavailable: {
       ...UNAVAILABLE,
-      detail: 'Location is off or has no signal, so say where you are',
+      detail: 'Say where you are in the details',
       action: { label: 'Retry', accessibilityLabel: 'Retry location', onPress: onRequest },
     },
   };

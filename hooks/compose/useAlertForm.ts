@@ -41,7 +41,12 @@ export function useAlertForm(sendAlert: (alert: NewAlert) => Promise<boolean>) {
   function clearDraft(): void {
     const draft = getValues();
     reset(createEmptyDraft(categories));
-    showToast('Draft cleared', { action: { label: 'Undo', onPress: () => reset(draft) } });
+    function restoreDraft(): void {
+      reset(draft);
+      // The toast can outlive the screen, and with it the subscription that stores changes.
+      saveDraft(storage, draft).catch(reportDraftFailure);
+    }
+    showToast('Draft cleared', { action: { label: 'Undo', onPress: restoreDraft } });
   }
 
   const submit = () =>

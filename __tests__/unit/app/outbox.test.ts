@@ -122,3 +122,42 @@ test('sends nothing after it is stopped', async () => {
 
   expect(send).toHaveBeenCalledTimes(1);
 });
+
+describe('a photo upload', () => {
+  const photo = { uri: 'file:///photo.jpeg', mime: 'image/jpeg' };
+  const neverSettle = () => new Promise(() => undefined);
+
+  test.each([
+    ['is under way', neverSettle, 'sending'],
+    ['has failed', failWithNetworkError, 'waiting'],
+  ])('that %s holds no later action back', async (_, upload, uploadStatus) => {
+    const outbox = await startOutbox({ send: async ({ type }) => type === 'attachPhoto' && upload() });
+    await outbox.enqueue('attachPhoto', { alertId: 'a', photo });
+
+    await acknowledge(outbox, 'a');
+
+    expect(getStatuses(outbox)).toEqual([uploadStatus, 'sent']);
+  });
+
+  test('starts only once every earlier action is sent', async () => {
+    const send = jest.fn().mockReturnValueOnce(new Promise((resolve) => setTimeout(resolve, 500)));
+    const outbox = await startOutbox({ send });
+    await acknowledge(outbox, 'a');
+    await outbox.enqueue('attachPhoto', { alertId: 'a', photo });
+
+    await jest.advanceTimersByTimeAsync(499);
+    expect(send).toHaveBeenCalledTimes(1);
+    await jest.advanceTimersByTimeAsync(1);
+
+    expect(getStatuses(outbox)).toEqual(['sent', 'sent']);
+  });
+
+  test('is retried after a failure', async () => {
+    const outbox = await startOutbox({ send: jest.fn().mockImplementationOnce(failWithNetworkError) });
+    await outbox.enqueue('attachPhoto', { alertId: 'a', photo });
+
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(getStatuses(outbox)).toEqual(['sent']);
+  });
+});

@@ -18,7 +18,7 @@ export function AlertPhoto({ attachment: { url } }: { attachment: Attachment }) 
   if (status === 'failed') {
     return (
       <Card>
-        <MediaFailure icon="image-off-outline" title="Photo unavailable" onRetry={retry} />
+        <MediaFailure kind="photo" onRetry={retry} />
       </Card>
     );
   }

@@ -23,12 +23,12 @@ export function AudioPlayer({ attachment }: { attachment: Attachment }) {
 function AudioAttempt({ url, onRetry }: { url: string; onRetry: () => void }) {
   const { data: source, isFetchedAfterMount } = useMediaSource(url);
   if (!isFetchedAfterMount) return <AudioSkeleton />;
-  return source ? <AudioControls source={source} onRetry={onRetry} /> : <AudioFailure onRetry={onRetry} />;
+  return source ? <AudioControls source={source} onRetry={onRetry} /> : <MediaFailure kind="audio" onRetry={onRetry} />;
 }
 
 function AudioControls({ source, onRetry }: { source: MediaSource; onRetry: () => void }) {
   const { player, status, isPlaying, positionSeconds, durationSeconds, seek } = usePlayback(source);
-  if (status === 'error') return <AudioFailure onRetry={onRetry} />;
+  if (status === 'error') return <MediaFailure kind="audio" onRetry={onRetry} />;
   return (
     <Row>
       <IconButton
@@ -43,10 +43,6 @@ function AudioControls({ source, onRetry }: { source: MediaSource; onRetry: () =
       <VideoView player={player} nativeControls={false} style={styles.video} />
     </Row>
   );
-}
-
-function AudioFailure({ onRetry }: { onRetry: () => void }) {
-  return <MediaFailure icon="volume-off" title="Audio unavailable" onRetry={onRetry} />;
 }
 
 function AudioSkeleton() {

@@ -1,13 +1,13 @@
-import { Button, Column, Icon, type IconName, Row, Text } from '@/components/ui';
+import { Button, Column, Icon, Row, Text } from '@/components/ui';
 import { useIsOffline } from '@/lib/stores/connectivity-store';
 
-interface MediaFailureProps {
-  icon: IconName;
-  title: string;
-  onRetry: () => void;
-}
+const APPEARANCES = {
+  audio: { icon: 'volume-off', title: 'Audio unavailable' },
+  photo: { icon: 'image-off-outline', title: 'Photo unavailable' },
+} as const;
 
-export function MediaFailure({ icon, title, onRetry }: MediaFailureProps) {
+export function MediaFailure({ kind, onRetry }: { kind: keyof typeof APPEARANCES; onRetry: () => void }) {
+  const { icon, title } = APPEARANCES[kind];
   const isOffline = useIsOffline();
   return (
     <Row gap="md">
@@ -18,7 +18,7 @@ export function MediaFailure({ icon, title, onRetry }: MediaFailureProps) {
           {isOffline ? 'You are offline' : "It couldn't be loaded"}
         </Text>
       </Column>
-      <Button label="Retry" icon="refresh" variant="secondary" onPress={onRetry} />
+      <Button label="Retry" accessibilityLabel={`Retry ${kind}`} icon="refresh" variant="secondary" onPress={onRetry} />
     </Row>
   );
 }
