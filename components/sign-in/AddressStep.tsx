@@ -3,6 +3,7 @@ import { Banner, Button, Column, FormTextField, Logo, SegmentedControl, StackScr
 import type { SignInAddress } from '@/domain/api/sign-in-endpoints';
 import { useSignOutReason } from '@/hooks/session/useSignOutReason';
 import { applyServerErrors } from '@/lib/api/form-errors';
+import { spacing } from '@/lib/theme/tokens';
 import { EMAIL_FIELD_PROPS, PHONE_FIELD_PROPS } from './field-props';
 import { PasskeySignIn } from './PasskeySignIn';
 import { RetryBanner } from './RetryBanner';
@@ -36,7 +37,7 @@ export function AddressStep({ form, onSubmit }: AddressStepProps) {
 
   return (
     <StackScreen leading="none" tone="neutral">
-      <Column gap="sm" align="center">
+      <Column gap="sm" align="center" style={{ marginBottom: spacing.lg }}>
         <Logo />
         <Text variant="display" role="heading" align="center">
           Rousewell

@@ -1,5 +1,8 @@
 // A test file installs these with `jest.mock('expo-image-picker', () => jest.requireActual(<this module>).imagePickerMock)`.
 
+import { File, Paths } from 'expo-file-system';
+import { createJpegBytes } from '../gateways/media-samples';
+
 const PHOTO_SIZE = { width: 3000, height: 4000 };
 
 function createPickerResult(uri: string) {
@@ -19,7 +22,7 @@ interface MockImage {
   height: number;
 }
 
-/** The saved file's name records its source and size, such as `file:///gallery-384x512.jpeg`. */
+/** The saved file's name and content record its source and size, such as `file:///gallery-384x512.jpeg`. */
 function manipulate(source: string | MockImage) {
   const image = typeof source === 'string' ? { uri: source, ...PHOTO_SIZE } : source;
   return {
@@ -33,9 +36,12 @@ function manipulate(source: string | MockImage) {
     },
     renderAsync: async () => ({
       ...image,
-      saveAsync: async ({ format }: { format: string }) => ({
-        uri: `${image.uri}-${image.width}x${image.height}.${format}`,
-      }),
+      async saveAsync({ format }: { format: string }) {
+        const uri = `${image.uri}-${image.width}x${image.height}.${format}`;
+        const file = new File(Paths.cache, uri.replace('file:///', ''));
+        file.write(new Uint8Array(createJpegBytes(uri)));
+        return { uri: file.uri };
+      },
     }),
   };
 }

@@ -27,7 +27,7 @@ export function SignInScreen() {
   return (
     <CodeStep
       {...CODE_STEP_PROPS[sentCode.input.method]}
-      introduction="If it has an account, a code is on its way to"
+      introduction="A code is on its way if there is an account for"
       address={sentCode.address}
       resendAtMs={sentCode.resendAtMs}
       submitLabel="Sign in"

@@ -1,4 +1,5 @@
 import type { ScreenProps } from '@/app/navigation/routes';
+import { AccountSection } from '@/components/settings/AccountSection';
 import { AppearanceSection } from '@/components/settings/AppearanceSection';
 import { ProfileCard } from '@/components/settings/ProfileCard';
 import { SETTINGS_GROUPS } from '@/components/settings/settings-links';
@@ -24,6 +25,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         </Section>
       ))}
       <AppearanceSection />
+      <AccountSection />
     </StackScreen>
   );
 }
