@@ -14,14 +14,12 @@ import { SEVERITIES } from '@/domain/severity';
 import { DEFAULT_SOUND_BY_SEVERITY, SOUNDS } from '@/domain/sound';
 import { createExpoPushService } from '@/lib/services/expo-push-service';
 
-// jest-expo reports Expo Go, where expo-notifications warns at import.
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
-jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications'),
-  ...jest.requireActual('@/__tests__/support/app/notification-system').notificationsMock,
-}));
+jest.mock(
+  'expo-notifications',
+  () => jest.requireActual('@/__tests__/support/app/notification-system').notificationsMock,
+);
 jest.mock('expo-intent-launcher', () => ({
-  ...jest.requireActual('expo-intent-launcher'),
+  ActivityAction: { NOTIFICATION_POLICY_ACCESS_SETTINGS: 'android.settings.NOTIFICATION_POLICY_ACCESS_SETTINGS' },
   startActivityAsync: jest.fn(),
 }));
 

@@ -49,6 +49,12 @@ export function respondToNotification(notification: Notifications.Notification, 
 }
 
 export const notificationsMock = {
+  DEFAULT_ACTION_IDENTIFIER: 'expo.modules.notifications.actions.DEFAULT',
+  AndroidImportance: { NONE: 2, LOW: 4, DEFAULT: 5, HIGH: 6, MAX: 7 },
+  AndroidAudioUsage: { ALARM: 4 },
+  AndroidAudioContentType: { SONIFICATION: 4 },
+  AndroidNotificationVisibility: { PUBLIC: 1 },
+
   getPermissionsAsync: async () => system.permissions,
   requestPermissionsAsync: jest.fn(),
   setNotificationHandler: jest.fn(),

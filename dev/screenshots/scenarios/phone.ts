@@ -93,6 +93,14 @@ export const scenarios: Scenario[] = [
 
   { name: 'sounds', run: ({ navigate }) => navigate('Sounds') },
   {
+    name: 'sounds-playing',
+    run: async ({ navigate, page }) => {
+      await navigate('Sounds');
+      await press(page, 'Play Siren');
+      await page.waitForFunction(() => [...document.querySelectorAll('video')].some((video) => video.currentTime > 0));
+    },
+  },
+  {
     name: 'sounds-offline',
     run: async ({ navigate, goOffline, page }) => {
       await navigate('Sounds');
