@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
+import type { Auth } from 'firebase-admin/auth';
 import { z } from 'zod';
 
 export function getFirestoreHost(): string {
@@ -26,4 +27,15 @@ export async function uploadRules(projectId: string): Promise<void> {
 
 export async function deleteDocuments(projectId: string): Promise<void> {
   await callFirestoreEmulator(projectId, '/databases/(default)/documents', { method: 'DELETE' });
+}
+
+/** Resolves with an ID token from the Auth emulator. */
+export async function signInWithEmulator(auth: Auth, userId: string): Promise<string> {
+  const authUrl = `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}/identitytoolkit.googleapis.com/v1`;
+  const response = await fetch(`${authUrl}/accounts:signInWithCustomToken?key=test`, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json' },
+    body: JSON.stringify({ token: await auth.createCustomToken(userId), returnSecureToken: true }),
+  });
+  return z.object({ idToken: z.string() }).parse(await response.json()).idToken;
 }

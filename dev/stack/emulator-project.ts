@@ -45,7 +45,7 @@ export async function prepareEmulatorProject(
   }
 
   const build = await createBuildContext({
-    entryPoints: [path.join(sourceDirectory, 'index.ts')],
+    entryPoints: { index: settings.functionsEntryPath ?? path.join(sourceDirectory, 'index.ts') },
     outdir: outputDirectory,
     tsconfig: path.join(ROOT_DIRECTORY, 'tsconfig.json'),
     bundle: true,

@@ -52,7 +52,7 @@ void runWithLifecycle(async (lifecycle) => {
   };
 
   console.log('Starting the emulators. This takes about half a minute.');
-  const devData = await startStack(lifecycle, settings);
+  const { devData } = await startStack(lifecycle, settings);
   if (hasApp) await startExpo(lifecycle, settings);
   console.log(formatInstructions(settings, devData, hasApp));
 

@@ -9,6 +9,8 @@ export interface StackSettings {
   dataDirectory: string | null;
   /** Rebuilds the functions after each source change, and prints their logs. */
   isInteractive: boolean;
+  /** The module whose exports the Functions emulator serves, if not dev/functions/index.ts. */
+  functionsEntryPath?: string;
 }
 
 export function getBindAddress({ publicAddress }: StackSettings): string {

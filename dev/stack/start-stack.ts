@@ -4,6 +4,7 @@ import path from 'node:path';
 import { startConsole } from '@/dev/console/start-console';
 import { seedDevData, type DevData } from '@/dev/seed/seed-dev-data';
 import { createDevContext, DEV_MAIL_RELAY_SECRET, DEV_PROJECT_ID } from '@/dev/server/create-dev-context';
+import type { ServerContext } from '@/functions/src/context';
 import { parseRelayConfig } from '@/smtp-relay/src/relay-config';
 import { startRelay } from '@/smtp-relay/src/start-relay';
 import { prepareEmulatorProject } from './emulator-project';
@@ -31,7 +32,10 @@ async function startMailRelay(lifecycle: Lifecycle, settings: StackSettings): Pr
 }
 
 /** Starts everything but Expo, and resolves once it is ready. `lifecycle` stops it. */
-export async function startStack(lifecycle: Lifecycle, settings: StackSettings): Promise<DevData> {
+export async function startStack(
+  lifecycle: Lifecycle,
+  settings: StackSettings,
+): Promise<{ devData: DevData; context: ServerContext }> {
   const { publicAddress, ports } = settings;
   const projectDirectory = await mkdtemp(path.join(tmpdir(), 'rousewell-'));
   lifecycle.defer(() => rm(projectDirectory, { recursive: true, force: true }));
@@ -64,5 +68,5 @@ export async function startStack(lifecycle: Lifecycle, settings: StackSettings):
     firestoreHost: `${publicAddress}:${ports.firestore}`,
     authHost: `${publicAddress}:${ports.auth}`,
   });
-  return devData;
+  return { devData, context };
 }

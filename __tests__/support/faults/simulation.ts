@@ -1,5 +1,5 @@
 import type { RecordedSend } from '@/dev/server/recording-senders';
-import { getSourcesCollection, membersCollection } from '@/domain/collections';
+import { getSourcesCollection } from '@/domain/collections';
 import type { Member } from '@/domain/member';
 import { SECOND_MS } from '@/domain/primitives';
 import type { Severity } from '@/domain/severity';
@@ -14,6 +14,7 @@ import { toMemberActor } from '@/functions/src/services/alerts/audit';
 import { ingestEvents } from '@/functions/src/services/alerts/ingest-events';
 import { setDuty } from '@/functions/src/services/duty/duty-sessions';
 import { listActiveMembers } from '@/functions/src/services/teams/members';
+import { removeMember } from '@/functions/src/services/teams/remove-member';
 import { runTask } from '@/functions/src/tasks/run-task';
 import { tasksCollection } from '@/functions/src/tasks/task';
 import { PipelineDriver } from '../pipeline-driver';
@@ -169,7 +170,7 @@ export class Simulation {
     if (!responder) return;
     await this.invoke(crashIndex, (context) =>
       runTransaction(context, (transaction) =>
-        transaction.update(membersCollection, responder.id, { isActive: false }),
+        removeMember(transaction, { teamId: responder.teamId, userId: responder.id }),
       ),
     );
   }

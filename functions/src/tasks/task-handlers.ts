@@ -8,6 +8,7 @@ import { mailTaskHandler, messageTaskHandler } from '../services/notifications/n
 import { roundTaskHandler } from '../services/notifications/round-task';
 import { summaryTaskHandler } from '../services/notifications/summary-task';
 import { sourceTaskHandlers } from '../services/sources/source-task-handlers';
+import { erasureTaskHandler } from '../services/teams/erase-profile';
 import type { TaskHandler } from './task';
 
 export const taskHandlers: TaskHandler[] = [
@@ -21,6 +22,7 @@ export const taskHandlers: TaskHandler[] = [
   messageTaskHandler,
   mailTaskHandler,
   sendCodeTaskHandler,
+  erasureTaskHandler,
   ...dutyTaskHandlers,
   ...sourceTaskHandlers,
 ];

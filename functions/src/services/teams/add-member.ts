@@ -17,6 +17,10 @@ export async function findActiveMemberByEmail(reader: Reader, email: string): Pr
   return member?.isActive ? member : null;
 }
 
+export function releaseEmailClaim(transaction: Transaction, { email }: Member): void {
+  transaction.delete(emailClaimsCollection, hashParts(email));
+}
+
 export type NewMember = Pick<Member, 'teamId' | 'email' | 'displayName' | 'role'>;
 
 /** Creates the account. Its Firebase Auth user appears at the first sign-in with a custom token. */
