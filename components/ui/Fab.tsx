@@ -26,7 +26,8 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     right: spacing.lg,
     bottom: spacing.lg,
     borderRadius: radii.full,
-    boxShadow: `0 6px 14px ${colors.shadow}`,
+    // The ring separates the button from a red control that scrolls under it.
+    boxShadow: `0 0 0 2px ${colors.background}, 0 6px 14px ${colors.shadow}`,
   },
   button: {
     width: FAB_SIZE,

@@ -25,7 +25,7 @@ export function TabScreen({ title, subtitle, actions, overlay, ...bodyProps }: T
             {title}
           </Text>
           {subtitle !== undefined && (
-            <Text variant="bodySmall" color="textMuted" numberOfLines={1}>
+            <Text variant="bodySmall" color="textMuted" numberOfLines={2}>
               {subtitle}
             </Text>
           )}
