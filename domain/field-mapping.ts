@@ -27,6 +27,15 @@ export const fieldMappingSchema = z
   });
 export type FieldMapping = z.infer<typeof fieldMappingSchema>;
 
+export const EMPTY_FIELD_MAPPING: FieldMapping = {
+  titlePath: '',
+  textPath: '',
+  severityPath: '',
+  dedupKeyPath: '',
+  recoveryPath: '',
+  recoveryValue: '',
+};
+
 /** A field is undefined when it is not mapped or the payload has no usable value at its path. */
 export interface MappedFields {
   title: string | undefined;

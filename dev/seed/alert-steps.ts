@@ -8,8 +8,8 @@ import { getTeamAlert } from '@/functions/src/services/alerts/alert-documents';
 import { acknowledgeAlert, closeAlert } from '@/functions/src/services/alerts/alert-status';
 import { SYSTEM_ACTOR, toMemberActor } from '@/functions/src/services/alerts/audit';
 import { createAlert } from '@/functions/src/services/alerts/create-alert';
-import { ingestEvents } from '@/functions/src/services/alerts/ingest-events';
 import { annotateAlert, escalateNow } from '@/functions/src/services/alerts/work-items';
+import { acceptEvents } from '@/functions/src/services/inbound/accept-events';
 import type { DemoMemberKey, DemoSourceKey, DemoTeam } from './demo-team';
 import type { TimelineStep } from './timeline';
 
@@ -45,9 +45,8 @@ async function raiseAlert(context: ServerContext, team: DemoTeam, { from, event 
   }
   const {
     alertIds: [alertId],
-  } = await ingestEvents(context, {
+  } = await acceptEvents(context, {
     source: team.sources[from.source],
-    origin: from.source === 'mail' ? 'email' : 'webhook',
     events: [{ ...event, action: 'trigger' }],
   });
   if (!alertId) throw new Error(`the event opened no alert: title=${event.title}`);

@@ -53,13 +53,22 @@ function parseItem(item: unknown, { headers, fieldMapping }: WebhookInput): Inbo
   return [parseGeneric(item, fieldMapping)];
 }
 
-/** Detects the format of a payload and parses it. An array of objects is a batch. Pass the result to `finalizeEvents`. */
+/** An array of objects is a batch. Any other payload is one item. */
+export function splitBatch(payload: unknown): unknown[] {
+  return Array.isArray(payload) && payload.every(isJsonObject) ? payload : [payload];
+}
+
+export function isBuiltInFormat(item: unknown): boolean {
+  return isJsonObject(item) && FORMAT_PARSERS.some((parseFormat) => parseFormat(item));
+}
+
+/** Detects the format of a payload and parses it. Pass the result to `finalizeEvents`. */
 export function parseWebhookPayload(input: WebhookInput): InboundEvent[] {
   const { payload, headers } = input;
   // In binary mode the whole body is the data of one CloudEvent.
-  const isBatch = Array.isArray(payload) && payload.every(isJsonObject) && !headers['ce-specversion'];
+  const items = headers['ce-specversion'] ? [payload] : splitBatch(payload);
   let events: InboundEvent[] = [];
-  for (const item of isBatch ? payload : [payload]) {
+  for (const item of items) {
     // The request is refused at this point, so the remaining items would only delay the response.
     if (events.length > MAX_EVENTS_PER_REQUEST) break;
     events = events.concat(parseItem(item, input));

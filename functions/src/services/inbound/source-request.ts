@@ -23,12 +23,14 @@ export interface WebhookRequest {
   isReplayable: boolean;
 }
 
+export function createInvalidTokenError(): ApiError {
+  return new ApiError(401, 'invalid_token', 'This webhook URL is not valid. Copy it again from Sources');
+}
+
 /** Throws a 401. An inbound address appears in mail headers and logs, so its token does not open the webhook. */
 export async function authenticateSource(context: ServerContext, token: string) {
   const match = await findSourceByToken(context.db, token);
-  if (!match || match.source.kind === 'email') {
-    throw new ApiError(401, 'invalid_token', 'This webhook URL is not valid. Copy it again from Sources');
-  }
+  if (!match || match.source.kind === 'email') throw createInvalidTokenError();
   return match;
 }
 

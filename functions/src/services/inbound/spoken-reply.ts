@@ -1,7 +1,6 @@
 import type { InboundEvent } from '@/domain/inbound-event';
-import type { Source } from '@/domain/source';
+import { getMaintenanceEnd, type Source } from '@/domain/source';
 import { formatCount, truncateText } from '@/domain/text';
-import { getMaintenanceEnd } from '../alerts/suppression';
 
 const MAX_SPOKEN_TITLE_LENGTH = 100;
 const RESULT_BY_ACTION = { acknowledge: 'acknowledged', resolve: 'closed', annotate: 'annotated' };

@@ -2,6 +2,7 @@ import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { z } from 'zod';
 import type { Alert } from '@/domain/alert';
 import { toAlertResource } from '@/domain/api/alert-endpoints';
+import { type AlertEventName, alertEventNameSchema } from '@/domain/outbound-webhook';
 import type { Team } from '@/domain/team';
 import { runTransaction } from '../../db/run-transaction';
 import type { Transaction } from '../../db/transaction';
@@ -9,20 +10,10 @@ import { generateId } from '../../identifiers';
 import { LEASE_MS } from '../../tasks/retried-task';
 import { defineTaskType, getTaskId, scheduleTask, tasksCollection } from '../../tasks/task';
 
-export type AlertEventName =
-  | 'created'
-  | 'acknowledged'
-  | 'closed'
-  | 'escalated'
-  | 'escalation_exhausted'
-  | 'severity_raised'
-  | 'assigned'
-  | 'annotated';
-
 /** `body` is the JSON that each of the team's outbound webhooks receives. */
 export const alertEventTaskType = defineTaskType(
   'alert_event',
-  z.object({ teamId: z.string(), eventId: z.string(), eventName: z.string(), body: z.string() }),
+  z.object({ teamId: z.string(), eventId: z.string(), eventName: alertEventNameSchema, body: z.string() }),
 );
 
 /** Call this after starting the change's notifications: the event becomes due only once they have been sent. */

@@ -2,16 +2,16 @@ import { z } from 'zod';
 import { MAX_PARAM_COUNT } from '@/domain/alert';
 import { defineCollection, getSourcesCollection } from '@/domain/collections';
 import { listJsonFields } from '@/domain/json-fields';
-import { dateTimeSchema, SECOND_MS } from '@/domain/primitives';
-import type { Source } from '@/domain/source';
+import { dateTimeSchema } from '@/domain/primitives';
+import { isRecentActivity, type Source, sourceErrorSchema } from '@/domain/source';
 import { truncateText } from '@/domain/text';
 import type { ServerContext } from '../../context';
 import { runTransaction } from '../../db/run-transaction';
 import type { Transaction } from '../../db/transaction';
 import { describeError } from '../../describe-error';
+import { recoverHeartbeat } from './heartbeats';
+import { updateSource } from './source-documents';
 
-/** A source's documents are written at most once per interval, however fast its events arrive. */
-export const ACTIVITY_INTERVAL_MS = 10 * SECOND_MS;
 const MAX_PAYLOAD_BYTES = 64 * 1024;
 const MAX_SHORTENED_TEXT_LENGTH = 200;
 
@@ -21,15 +21,12 @@ const sourceActivitySchema = z.object({
   teamId: z.string(),
   /** Stored as JSON text, since Firestore refuses some keys and nested arrays. */
   lastPayload: z.object({ json: z.string(), receivedAt: dateTimeSchema }).nullable(),
-  lastError: z.object({ code: z.string(), message: z.string(), at: dateTimeSchema }).nullable(),
+  lastError: sourceErrorSchema.nullable(),
 });
 type SourceActivity = z.infer<typeof sourceActivitySchema>;
 
 /** No client reads it: a payload can hold the sender's secrets. */
 export const sourceActivityCollection = defineCollection('sourceActivity', sourceActivitySchema);
-
-const isRecent = (time: Date | null | undefined, now: Date) =>
-  now.getTime() - (time?.getTime() ?? 0) < ACTIVITY_INTERVAL_MS;
 
 /** A large payload is reduced to its first fields. A field mapping finds them under the same paths. */
 function serializePayload(payload: unknown): string {
@@ -48,24 +45,24 @@ function serializePayload(payload: unknown): string {
 async function updateActivity(
   context: ServerContext,
   { id, teamId }: Source,
-  update: (transaction: Transaction, source: Source, activity: SourceActivity) => void,
+  update: (transaction: Transaction, source: Source, activity: SourceActivity) => void | Promise<void>,
 ): Promise<void> {
   await runTransaction(context, async (transaction) => {
     const [source, activity] = await Promise.all([
       transaction.get(getSourcesCollection(teamId), id),
       transaction.get(sourceActivityCollection, id),
     ]);
-    if (source) update(transaction, source, activity ?? { id, teamId, lastPayload: null, lastError: null });
+    if (source) await update(transaction, source, activity ?? { id, teamId, lastPayload: null, lastError: null });
   }).catch((error) => context.logger.error('source activity not recorded', { sourceId: id, ...describeError(error) }));
 }
 
 /** Call this after the events are committed. `payload` is the decoded body, where a field mapping could apply to it. */
 export async function recordSourceEvent(context: ServerContext, source: Source, payload?: unknown): Promise<void> {
-  if (isRecent(source.lastEventAt, context.clock.now())) return;
-  await updateActivity(context, source, (transaction, { lastEventAt }, activity) => {
+  if (isRecentActivity(source.lastEventAt, context.clock.now())) return;
+  await updateActivity(context, source, async (transaction, currentSource, activity) => {
     // Of simultaneous requests one commits. The others conflict, run again and stop here.
-    if (isRecent(lastEventAt, transaction.now)) return;
-    transaction.update(getSourcesCollection(source.teamId), source.id, { lastEventAt: transaction.now });
+    if (isRecentActivity(currentSource.lastEventAt, transaction.now)) return;
+    await recoverHeartbeat(transaction, updateSource(transaction, currentSource, { lastEventAt: transaction.now }));
     if (payload === undefined) return;
     const lastPayload = { json: serializePayload(payload), receivedAt: transaction.now };
     transaction.set(sourceActivityCollection, { ...activity, lastPayload });
@@ -78,7 +75,7 @@ export async function recordSourceError(
   { code, message }: { code: string; message: string },
 ): Promise<void> {
   await updateActivity(context, source, (transaction, _source, activity) => {
-    if (activity.lastError?.code === code && isRecent(activity.lastError.at, transaction.now)) return;
+    if (activity.lastError?.code === code && isRecentActivity(activity.lastError.at, transaction.now)) return;
     transaction.set(sourceActivityCollection, { ...activity, lastError: { code, message, at: transaction.now } });
   });
 }

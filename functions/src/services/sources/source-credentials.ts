@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import { defineCollection, getSourcesCollection } from '@/domain/collections';
-import { fieldMappingSchema } from '@/domain/field-mapping';
+import { type FieldMapping, fieldMappingSchema } from '@/domain/field-mapping';
 import type { Source } from '@/domain/source';
 import type { ServerConfig } from '../../context';
 import type { Reader } from '../../db/database';
-import { hashParts } from '../../identifiers';
+import type { Transaction } from '../../db/transaction';
+import { createNotFoundError } from '../../http/api-error';
+import { generateSecret, hashParts } from '../../identifiers';
 
 const sourceCredentialSchema = z.object({
   /** The hash of `token`. */
@@ -18,6 +20,29 @@ const sourceCredentialSchema = z.object({
 export type SourceCredential = z.infer<typeof sourceCredentialSchema>;
 
 export const sourceCredentialsCollection = defineCollection('sourceCredentials', sourceCredentialSchema);
+
+/** Returns the new token. */
+export function createCredential(transaction: Transaction, source: Source, fieldMapping: FieldMapping | null): string {
+  const token = generateSecret();
+  const credential = { id: hashParts(token), teamId: source.teamId, sourceId: source.id, token, fieldMapping };
+  transaction.create(sourceCredentialsCollection, credential);
+  return token;
+}
+
+/** Throws a 404 if the source has been deleted since it was read. */
+export async function getCredential(reader: Reader, source: Source): Promise<SourceCredential> {
+  const [credential] = await reader.query(sourceCredentialsCollection, (query) =>
+    query.where('sourceId', '==', source.id),
+  );
+  if (!credential) throw createNotFoundError('source');
+  return credential;
+}
+
+export async function regenerateToken(transaction: Transaction, source: Source): Promise<void> {
+  const { id, fieldMapping } = await getCredential(transaction, source);
+  transaction.delete(sourceCredentialsCollection, id);
+  createCredential(transaction, source, fieldMapping);
+}
 
 export async function findSourceByToken(
   reader: Reader,
