@@ -1,13 +1,64 @@
 import { useNavigation } from '@react-navigation/native';
-import { ListGroup, ListRow, Section } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { BarChart, Card, Column, Row, Section, Skeleton, Text } from '@/components/ui';
+import { useMemberHours } from '@/hooks/reports/useMemberHours';
+import { useTeamCalendar } from '@/hooks/reports/useTeamCalendar';
+import { useSession } from '@/hooks/session/useSession';
+import { formatMinutes } from '@/lib/format/duration';
+import { createRangeBars } from '@/lib/reports/range-bars';
+import { resolveRange } from '@/lib/reports/range-presets';
+
+const CHART_HEIGHT = 44;
 
 export function HoursSummaryCard() {
   const navigation = useNavigation();
+  const { isManager } = useSession();
+  const { data: calendar, error } = useTeamCalendar();
+  const reportAction = { label: 'Response times', onPress: () => navigation.navigate('ResponseReport') };
+
   return (
-    <Section title="My hours">
-      <ListGroup>
-        <ListRow icon="chart-bar" title="Hours on duty" onPress={() => navigation.navigate('Hours')} />
-      </ListGroup>
+    <Section title="My hours" action={isManager ? reportAction : undefined}>
+      <Card accessibilityLabel="Open my hours" onPress={() => navigation.navigate('Hours')}>
+        {calendar ? <RecentHours today={calendar.today} /> : <PendingHours hasFailed={error !== null} />}
+      </Card>
     </Section>
   );
 }
+
+function RecentHours({ today }: { today: string }) {
+  const { member } = useSession();
+  const { data, error } = useMemberHours(member.id, resolveRange('last7Days', today));
+  if (!data) return <PendingHours hasFailed={error !== null} />;
+
+  const days = data.days.map(({ date, sessionMinutes }) => ({ date, value: sessionMinutes }));
+  const bars = createRangeBars(days, today, formatMinutes).bars.map((bar) => ({ ...bar, label: undefined }));
+  return (
+    <Row gap="md">
+      <Column isFlexible>
+        <Text variant="title" isTabular>
+          {formatMinutes(data.total.sessionMinutes)}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          Last 7 days
+        </Text>
+      </Column>
+      <Column style={styles.chart}>
+        <BarChart bars={bars} height={CHART_HEIGHT} />
+      </Column>
+    </Row>
+  );
+}
+
+function PendingHours({ hasFailed }: { hasFailed: boolean }) {
+  if (!hasFailed) return <Skeleton height={CHART_HEIGHT} />;
+  return (
+    <Column>
+      <Text variant="bodyStrong">{"Couldn't load your hours"}</Text>
+      <Text variant="bodySmall" color="textMuted">
+        Tap to try again
+      </Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ chart: { width: '42%' } });

@@ -1,0 +1,43 @@
+import type { MemberHours } from '@/domain/api/report-endpoints';
+import { membersCollection } from '@/domain/collections';
+import { calculateDailyHours, sumMinutes, sumMinutesByUnit } from '@/domain/hours';
+import type { Member } from '@/domain/member';
+import { truncateShift } from '@/domain/shift';
+import type { Reader } from '../../db/database';
+import { ApiError, createNotFoundError } from '../../http/api-error';
+import { getSessionPeriods, listMemberSessions } from './member-sessions';
+import { listMemberShifts } from './member-shifts';
+import type { ReportScope } from './report-scope';
+
+/** Resolves with the member `userId`, removed or not, or throws if `caller` may not see that member's hours. */
+export async function getReportedMember(reader: Reader, caller: Member, userId: string): Promise<Member> {
+  if (userId === caller.id) return caller;
+  if (caller.role !== 'manager') {
+    throw new ApiError(403, 'manager_required', "Only a manager can see another member's hours");
+  }
+  const member = await reader.get(membersCollection, userId);
+  if (member?.teamId !== caller.teamId) throw createNotFoundError('member');
+  return member;
+}
+
+/** Sessions and shifts both count up to `now`, so that the three totals are comparable. */
+export async function getMemberHours(
+  { db, zone, range, period, now }: ReportScope,
+  member: Member,
+): Promise<MemberHours> {
+  const [sessions, shifts] = await Promise.all([
+    listMemberSessions(db, member, period),
+    listMemberShifts(db, member, period),
+  ]);
+  const days = calculateDailyHours(zone, range, {
+    sessions: getSessionPeriods(member, sessions, now),
+    shifts: shifts.filter(({ tier }) => tier === 'primary').flatMap((shift) => truncateShift(shift, now)),
+  });
+  return {
+    total: sumMinutes(days),
+    days,
+    weeks: sumMinutesByUnit(days, 'week'),
+    months: sumMinutesByUnit(days, 'month'),
+    sessions,
+  };
+}

@@ -1,0 +1,28 @@
+import type { DateRange } from '@/domain/date-range';
+import type { MinuteTotals } from '@/domain/hours';
+import type { Zone } from '@/domain/zone';
+import { formatCalendarDate, formatZoneDateTime, formatZonePeriod } from '@/domain/zone-format';
+import { formatMinutes } from '@/lib/format/duration';
+
+/** "5 – 11 Jan 2027", "28 Jan – 3 Feb 2027" or "28 Dec 2026 – 3 Jan 2027". */
+export function formatDateRange({ from, to }: DateRange): string {
+  const lastDay = formatCalendarDate(to, 'd MMM yyyy');
+  if (from === to) return lastDay;
+  if (from.slice(0, 7) === to.slice(0, 7)) return `${formatCalendarDate(from, 'd')} – ${lastDay}`;
+  const isSameYear = from.slice(0, 4) === to.slice(0, 4);
+  return `${formatCalendarDate(from, isSameYear ? 'd MMM' : 'd MMM yyyy')} – ${lastDay}`;
+}
+
+export function formatScheduleTotals({ scheduledMinutes, unionMinutes }: MinuteTotals): string {
+  return `Scheduled ${formatMinutes(scheduledMinutes)} · Combined ${formatMinutes(unionMinutes)}`;
+}
+
+/** `end` is null for a running session. */
+export function formatSessionTimes(zone: Zone, start: Date, end: Date | null): string {
+  return end ? formatZonePeriod(zone, { start, end }) : `From ${formatZoneDateTime(zone, start)}`;
+}
+
+/** "25%" for a `share` of 0.25. A share that is not zero never reads as 0%. */
+export function formatShare(share: number): string {
+  return share > 0 && share < 0.01 ? '< 1%' : `${Math.round(share * 100)}%`;
+}
