@@ -4,7 +4,7 @@ import { updateChannelsEndpoint } from '@/domain/api/account-endpoints';
 import { isChannelInPlan } from '@/domain/plan';
 import { useSession } from '@/hooks/session/useSession';
 import { useApiCommand } from '@/lib/api/useApiCommand';
-import { CHANNEL_ROWS, NOT_IN_PLAN_LABEL } from './channel-rows';
+import { CHANNEL_ROWS } from './channel-rows';
 
 const SETTING_NAMES = { sms: 'smsEnabled', voice: 'voiceEnabled' } as const;
 
@@ -13,7 +13,7 @@ function ChannelSwitch({ channel }: { channel: keyof typeof SETTING_NAMES }) {
   const { mutate, isPending, variables } = useApiCommand(updateChannelsEndpoint);
   const settingName = SETTING_NAMES[channel];
   const phoneReason = member.phone === null ? 'Add your number first' : undefined;
-  const disabledReason = isChannelInPlan(team.plan, channel) ? phoneReason : NOT_IN_PLAN_LABEL;
+  const disabledReason = isChannelInPlan(team.plan, channel) ? phoneReason : 'Not in your plan';
   const isEnabled = isPending ? variables.body[settingName] === true : member[settingName];
 
   return (

@@ -6,5 +6,3 @@ export const CHANNEL_ROWS: Record<Channel, { title: string; icon: IconName }> = 
   sms: { title: 'Text messages', icon: 'message-text-outline' },
   voice: { title: 'Voice calls', icon: 'phone-outline' },
 };
-
-export const NOT_IN_PLAN_LABEL = 'Not in your plan';

@@ -1,6 +1,6 @@
 import type { IconName } from '@/components/ui';
 
-export interface SettingsLink {
+interface SettingsLink {
   route:
     | 'Readiness'
     | 'Sounds'

@@ -2,10 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { initializeApp } from 'firebase/app';
 import { browserLocalPersistence, getReactNativePersistence } from 'firebase/auth';
 import { Platform } from 'react-native';
+import { getPlanEndpoint } from '@/domain/api/billing-endpoints';
 import { createApiMediaStore } from '@/lib/services/api-media-store';
 import type { AppServices } from '@/lib/services/app-services';
 import { connectEmulators } from './connect-emulators';
-import type { StackStatus } from './dev-console-client';
+import { postPlan, type StackStatus } from './dev-console-client';
 import { FakeBilling } from './FakeBilling';
 import { FakeFileSharer } from './FakeFileSharer';
 import { FakePasskeyClient } from './FakePasskeyClient';
@@ -38,7 +39,7 @@ export async function createDevServices(status: StackStatus) {
     ...(await loadDeviceServices(push)),
     push,
     mediaStore: IS_BROWSER ? createPreviewMediaStore(connections.api) : createApiMediaStore(connections.api),
-    billing: new FakeBilling(),
+    billing: new FakeBilling(async (plan) => postPlan((await connections.api.call(getPlanEndpoint, {})).teamId, plan)),
     passkeys: new FakePasskeyClient(),
   } satisfies AppServices;
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Plan } from '@/domain/plan';
 import { pushNotificationSchema } from '@/domain/push-notification';
 
 /** The screenshot runner sets no address, because it answers on the page's own origin. */
@@ -29,4 +30,13 @@ export async function fetchStackStatus(): Promise<StackStatus> {
 export async function fetchPushes(pushToken: string, afterMs: number) {
   const query = new URLSearchParams({ to: pushToken, afterMs: String(afterMs) });
   return pushesSchema.parse(await fetchJson(`/sends?${query}`)).items;
+}
+
+export async function postPlan(teamId: string, plan: Plan): Promise<void> {
+  const response = await fetch(`${CONSOLE_URL}/plan`, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json' },
+    body: JSON.stringify({ teamId, plan }),
+  });
+  if (!response.ok) throw new Error(`POST ${CONSOLE_URL}/plan returned status ${response.status}`);
 }

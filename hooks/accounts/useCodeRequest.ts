@@ -3,7 +3,7 @@ import type { CodeRequestResult } from '@/domain/one-time-code';
 import { SECOND_MS } from '@/domain/primitives';
 import { getServerNow } from '@/lib/stores/clock-store';
 
-export interface SentCode<Input> {
+interface SentCode<Input> {
   /** As the user entered it. */
   input: Input;
   /** As the server normalised it. */

@@ -5,7 +5,7 @@ import { useSession } from '@/hooks/session/useSession';
 import { withTimeout } from '@/lib/api/with-timeout';
 import { useServices } from '@/lib/services/app-services';
 
-type ProfileFields = Partial<Pick<Member, 'displayName' | 'photoUrl' | 'soundBySeverity'>>;
+type ProfileFields = Partial<Pick<Member, 'displayName' | 'photoUrl'>>;
 
 /** Returns a function that writes the member's own profile fields, and resolves once the server has them. */
 export function useUpdateProfile() {

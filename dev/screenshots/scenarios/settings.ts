@@ -83,6 +83,13 @@ export const scenarios: Scenario[] = [
   { name: 'passkeys-error', prepare: ({ failApi }) => failApi('/passkeys'), run: openScreen('Passkeys') },
 
   { name: 'plan-free', plan: 'free', run: openScreen('Plan') },
+  {
+    name: 'plan-unreachable',
+    async run({ page, navigate }) {
+      await page.evaluate(() => void (devControls.services.billing.isReachable = false));
+      await navigate('Plan');
+    },
+  },
   { name: 'plan-downgrade', run: openScreen('Plan', 'Switch to Free') },
   { name: 'plan-responder', role: 'responder', plan: 'enterprise', run: openScreen('Plan') },
 ];

@@ -28,7 +28,7 @@ const codeRecordSchema = z.object({
   requestTimes: z.array(dateTimeSchema),
   expiresAt: dateTimeSchema,
 });
-export type CodeRecord = z.infer<typeof codeRecordSchema>;
+type CodeRecord = z.infer<typeof codeRecordSchema>;
 
 /** Every request and every attempt writes its record, so concurrent ones are counted one after the other. */
 export const codeRecordsCollection = defineCollection('oneTimeCodes', codeRecordSchema);

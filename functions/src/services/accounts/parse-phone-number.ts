@@ -1,4 +1,4 @@
-export type PhoneNumberResult = { status: 'parsed'; phone: string } | { status: 'invalid'; message: string };
+type PhoneNumberResult = { status: 'parsed'; phone: string } | { status: 'invalid'; message: string };
 
 const INTERNATIONAL_PREFIX_PATTERN = /^\D*00/;
 
