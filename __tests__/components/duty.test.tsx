@@ -147,13 +147,17 @@ describe('the schedule', () => {
   test('is shown after a restart offline', async () => {
     const { ana, ben, addShift } = await createBerlinTeam();
     await addShift(ben, '22 14:00', '22 22:00');
+    // Only the week's query returns a past shift, so its row means that the server has answered that query.
+    await server.setClock(toIsoTime('24 10:00'));
     const app = await openDutyTab(ana);
+    await pressControl(/^Monday 22 March/);
     await screen.findByLabelText('Ben Okafor, 14:00 – 22:00');
 
     await app.setAirplaneMode(true);
     await app.restart();
-    await app.setClock(toIsoTime('22 10:00'));
+    await app.setClock(toIsoTime('24 10:00'));
     await app.navigate('Tabs', { screen: 'Duty' });
+    await pressControl(/^Monday 22 March/);
 
     expect(await screen.findByLabelText('Ben Okafor, 14:00 – 22:00')).toBeOnTheScreen();
   });

@@ -1,6 +1,6 @@
 import type { RotationFields } from '@/domain/rotation';
 
-export interface RotationPattern {
+interface RotationPattern {
   label: string;
   fields: Pick<RotationFields, 'handoffTime' | 'weekdays' | 'dailyHours'>;
 }

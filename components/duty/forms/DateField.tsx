@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { PickerField } from '@/components/ui';
 import { formatCalendarDate } from '@/domain/zone-format';
+import { getServerNow } from '@/lib/stores/clock-store';
 import { CalendarDatePicker } from './CalendarDatePicker';
 
 interface DateFieldProps {
@@ -12,11 +13,12 @@ interface DateFieldProps {
 
 export function DateField({ label, value, onChange }: DateFieldProps) {
   const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const isThisYear = value.startsWith(String(getServerNow().getFullYear()));
   return (
     <>
       <PickerField
         label={label}
-        value={formatCalendarDate(value, 'EEE d MMM yyyy')}
+        value={formatCalendarDate(value, isThisYear ? undefined : 'd MMM yyyy')}
         icon="calendar-outline"
         onPress={() => setIsPickerVisible(true)}
       />

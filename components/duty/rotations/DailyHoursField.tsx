@@ -31,17 +31,13 @@ export function DailyHoursField({ value, onChange }: DailyHoursFieldProps) {
         <Row key={index}>
           <Column isFlexible>
             <TimeField
-              label={`Shift ${index + 1} from`}
+              label={`Start ${index + 1}`}
               value={shift.start}
               onChange={(start) => changeShift(index, { start })}
             />
           </Column>
           <Column isFlexible>
-            <TimeField
-              label={`Shift ${index + 1} to`}
-              value={shift.end}
-              onChange={(end) => changeShift(index, { end })}
-            />
+            <TimeField label={`End ${index + 1}`} value={shift.end} onChange={(end) => changeShift(index, { end })} />
           </Column>
           {value.length > 1 && (
             <IconButton
