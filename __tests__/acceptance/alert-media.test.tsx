@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { Linking, Platform } from 'react-native';
@@ -9,6 +10,7 @@ import { launchApp } from '@/__tests__/support/app/launch-app';
 import { DEVICE_POSITION } from '@/__tests__/support/app/location-mock';
 import { getLatestPlayer } from '@/__tests__/support/app/video-mock';
 import { NativeNightMap } from '@/components/map/NativeNightMap';
+import { FakeMediaStore } from '@/dev/app/FakeMediaStore';
 
 jest.mock('expo-location', () => jest.requireActual('@/__tests__/support/app/location-mock').locationMock);
 jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }));
@@ -141,4 +143,16 @@ test("the media store sends the member's token to the API only, whatever host a 
 
   expect(await mediaStore.get('https://other.example/v1/media/abc')).toMatchObject({ uri: `${apiUrl}/media/abc` });
   await expect(mediaStore.get(`${apiUrl}/media/../alerts`)).rejects.toThrow('/media/<id>');
+});
+
+test('the fake media store keeps its own copy of an uploaded file', async () => {
+  const mediaStore = new FakeMediaStore();
+  const file = new File(Paths.cache, 'photo.jpeg');
+  file.write('pixels');
+
+  const { url, sizeBytes } = await mediaStore.upload({ uri: file.uri, mime: 'image/jpeg' });
+  file.delete();
+
+  expect(sizeBytes).toBe(6);
+  expect(await new File((await mediaStore.get(url)).uri).text()).toBe('pixels');
 });

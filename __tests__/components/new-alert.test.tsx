@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { createAlertTeam, pressControl } from '@/__tests__/support/app/alert-driver';
 import { server } from '@/__tests__/support/app/app-server';
 import {
@@ -188,7 +188,7 @@ describe('the location', () => {
 });
 
 describe('a photo', () => {
-  const file = new File('file:///camera-1200x1600.jpeg');
+  const file = new File(Paths.cache, 'camera-1200x1600.jpeg');
 
   async function sendWithPhoto() {
     await fillField('Title', TITLE);

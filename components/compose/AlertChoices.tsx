@@ -1,11 +1,14 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { SEVERITY_OPTIONS } from '@/components/alerts/severity-options';
-import { FieldError, Section, SegmentedControl, TilePicker } from '@/components/ui';
+import { ChipGroup, FieldError, Section, SegmentedControl, TilePicker } from '@/components/ui';
 import type { Audience } from '@/domain/alert';
 import type { Severity } from '@/domain/severity';
 import { useSession } from '@/hooks/session/useSession';
 import { ChipScroller } from './ChipScroller';
 import { AUDIENCE_OPTIONS } from './choice-labels';
+
+/** About as many chips as a phone shows on one line. */
+const VISIBLE_CATEGORY_COUNT = 4;
 
 interface ChoiceProps<Value> {
   value: Value | undefined;
@@ -24,14 +27,15 @@ export function CategoryChoice({ value, onChange, error }: ChoiceProps<string> &
   const options = useSession().team.categories.map(({ name, icon }) => ({ value: name, label: name, icon }));
   // A draft keeps a category that a manager has since renamed or deleted.
   const removedOptions = value && !options.some((option) => option.value === value) ? [{ value, label: value }] : [];
+  const [isExpanded, setIsExpanded] = useState(false);
+  const canExpand = !isExpanded && options.length > VISIBLE_CATEGORY_COUNT;
+  const Chips = isExpanded ? ChipGroup<string> : ChipScroller;
   return (
-    <Section title="Category">
-      <ChipScroller
-        label="Category"
-        options={[...options, ...removedOptions]}
-        value={value ?? null}
-        onChange={onChange}
-      />
+    <Section
+      title="Category"
+      action={canExpand ? { label: `Show all ${options.length}`, onPress: () => setIsExpanded(true) } : undefined}
+    >
+      <Chips label="Category" options={[...options, ...removedOptions]} value={value ?? null} onChange={onChange} />
       <FieldError message={error} />
     </Section>
   );

@@ -72,6 +72,7 @@ export const scenarios: Scenario[] = [
     run: ({ page }) => fillField(page, 'Title', 'Conveyor 3 belt slipping'),
   }),
   createFormScenario('form-error', { run: ({ page }) => pressButton(page, 'Send alert') }),
+  createFormScenario('form-all-categories', { run: ({ page }) => page.getByLabel(/^Show all/).click() }),
   createFormScenario('form-offline', { run: ({ goOffline }) => goOffline() }),
   createFormScenario('form-many-templates', { team: 'empty', prepare: storePresets(FULL_PRESETS) }),
   createFormScenario('form-no-templates', { team: 'empty', prepare: storePresets({ ...FULL_PRESETS, templates: [] }) }),
