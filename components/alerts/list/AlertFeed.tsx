@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-lis
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { SetupChecklist } from '@/components/onboarding/SetupChecklist';
 import { Column, Fab, FAB_CLEARANCE } from '@/components/ui';
 import type { Alert } from '@/domain/alert';
 import { useAlertList } from '@/hooks/alerts/useAlertList';
@@ -67,6 +68,7 @@ export function AlertFeed() {
             <AlertStats onFilterChange={setFilter} />
             <AlertFilterBar filter={filter} onChange={setFilter} />
             <AlertListNotice list={list} filter={filter} />
+            <SetupChecklist />
           </Column>
         }
         ListEmptyComponent={<AlertListEmpty list={list} filter={filter} onFilterChange={setFilter} />}
