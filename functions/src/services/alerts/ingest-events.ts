@@ -5,7 +5,7 @@ import { MAX_ANNOTATION_LENGTH } from '@/domain/annotation';
 import { defineCollection, getAlertsCollection } from '@/domain/collections';
 import type { InboundEvent, NoteEvent, StatusEvent, TriggerEvent } from '@/domain/inbound-event';
 import { DAY_MS } from '@/domain/primitives';
-import type { Source } from '@/domain/source';
+import { getMaintenanceEnd, type Source } from '@/domain/source';
 import { truncateText } from '@/domain/text';
 import type { ServerContext } from '../../context';
 import { findReceipt, storeReceipt } from '../../db/receipts';
@@ -17,7 +17,6 @@ import { toSourceActor } from './audit';
 import { createAlert } from './create-alert';
 import { normalizeTrigger } from './normalize-trigger';
 import { recordOccurrence } from './record-occurrence';
-import { getMaintenanceEnd } from './suppression';
 import { annotateAlert } from './work-items';
 
 const DEFAULT_REDELIVERY_PERIOD_MS = DAY_MS;

@@ -1,17 +1,12 @@
 import type { Alert } from '@/domain/alert';
 import { getAlertsCollection, getSourcesCollection, teamsCollection } from '@/domain/collections';
-import type { Source } from '@/domain/source';
+import { getMaintenanceEnd, type Source } from '@/domain/source';
 import type { Transaction } from '../../db/transaction';
 import { implementTask, scheduleTask } from '../../tasks/task';
 import { getAlertTaskKey, updateAlert } from './alert-documents';
 import { suppressionEndTaskType } from './alert-task-types';
 import { addAuditEntry } from './audit';
 import { startEscalation } from './escalation';
-
-/** Returns the end of the source's maintenance window, or null outside one. */
-export function getMaintenanceEnd(source: Source | null, now: Date): Date | null {
-  return source?.maintenanceUntil && source.maintenanceUntil > now ? source.maintenanceUntil : null;
-}
 
 function scheduleSuppressionEnd(transaction: Transaction, alert: Alert, dueAt: Date): void {
   const payload = { teamId: alert.teamId, alertId: alert.id };
