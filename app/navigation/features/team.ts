@@ -1,6 +1,11 @@
-import type { Feature } from '@/app/navigation/stack';
+import { defineScreen, type Feature } from '@/app/navigation/stack';
+import { ChatChannelScreen } from '@/app/screens/chat/ChatChannelScreen';
+import { AddMemberScreen } from '@/app/screens/team/AddMemberScreen';
+import { MemberScreen } from '@/app/screens/team/MemberScreen';
+import { TeamSettingsScreen } from '@/app/screens/team/TeamSettingsScreen';
 
 export type TeamParamList = {
+  /** `channelId` is the team's id or an alert's. */
   ChatChannel: { channelId: string };
   Member: { userId: string };
   AddMember: undefined;
@@ -8,5 +13,10 @@ export type TeamParamList = {
 };
 
 export const teamFeature: Feature = {
-  screens: [],
+  screens: [
+    defineScreen('ChatChannel', ChatChannelScreen),
+    defineScreen('Member', MemberScreen),
+    defineScreen('AddMember', AddMemberScreen, { presentation: 'modal' }),
+    defineScreen('TeamSettings', TeamSettingsScreen),
+  ],
 };
