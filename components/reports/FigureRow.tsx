@@ -29,7 +29,7 @@ export function FigureRow({ title, value, detail, leading, share, tone, onPress 
             <Text variant="bodyStrong" numberOfLines={2} style={styles.title}>
               {title}
             </Text>
-            <Text variant="bodyStrong" isTabular>
+            <Text variant="bodyStrong" isTabular style={styles.value}>
               {value}
             </Text>
           </Row>
@@ -50,4 +50,5 @@ export function FigureRow({ title, value, detail, leading, share, tone, onPress 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   title: { flex: 1 },
+  value: { flexShrink: 0 },
 });

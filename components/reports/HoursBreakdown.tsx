@@ -6,13 +6,16 @@ import { formatMinutes } from '@/lib/format/duration';
 import { formatDateRange, formatScheduleTotals } from '@/lib/reports/report-text';
 import { FigureRow } from './FigureRow';
 
+const MAX_DEFAULT_WEEK_COUNT = 10;
 const UNIT_OPTIONS = [
   { value: 'weeks', label: 'Weeks' },
   { value: 'months', label: 'Months' },
 ] as const;
 
 export function HoursBreakdown({ hours }: { hours: MemberHours }) {
-  const [unit, setUnit] = useState<'weeks' | 'months'>('weeks');
+  const [unit, setUnit] = useState<'weeks' | 'months'>(
+    hours.weeks.length > MAX_DEFAULT_WEEK_COUNT ? 'months' : 'weeks',
+  );
   return (
     <Section title="Totals" footer="Only the days in the period count. Weeks start on Monday.">
       <SegmentedControl label="Totals by" options={UNIT_OPTIONS} value={unit} onChange={setUnit} />

@@ -14,50 +14,61 @@ export function HoursSummaryCard() {
   const navigation = useNavigation();
   const { isManager } = useSession();
   const { data: calendar, error } = useTeamCalendar();
+  const openHours = () => navigation.navigate('Hours');
   const reportAction = { label: 'Response times', onPress: () => navigation.navigate('ResponseReport') };
 
   return (
     <Section title="My hours" action={isManager ? reportAction : undefined}>
-      <Card accessibilityLabel="Open my hours" onPress={() => navigation.navigate('Hours')}>
-        {calendar ? <RecentHours today={calendar.today} /> : <PendingHours hasFailed={error !== null} />}
-      </Card>
+      {calendar ? (
+        <RecentHours today={calendar.today} onPress={openHours} />
+      ) : (
+        <PendingHours hasFailed={error !== null} onPress={openHours} />
+      )}
     </Section>
   );
 }
 
-function RecentHours({ today }: { today: string }) {
+function RecentHours({ today, onPress }: { today: string; onPress: () => void }) {
   const { member } = useSession();
   const { data, error } = useMemberHours(member.id, resolveRange('last7Days', today));
-  if (!data) return <PendingHours hasFailed={error !== null} />;
+  if (!data) return <PendingHours hasFailed={error !== null} onPress={onPress} />;
 
+  const dutyTime = formatMinutes(data.total.sessionMinutes);
   const days = data.days.map(({ date, sessionMinutes }) => ({ date, value: sessionMinutes }));
   const bars = createRangeBars(days, today, formatMinutes).bars.map((bar) => ({ ...bar, label: undefined }));
   return (
-    <Row gap="md">
-      <Column isFlexible>
-        <Text variant="title" isTabular>
-          {formatMinutes(data.total.sessionMinutes)}
-        </Text>
-        <Text variant="caption" color="textMuted">
-          Last 7 days
-        </Text>
-      </Column>
-      <Column style={styles.chart}>
-        <BarChart bars={bars} height={CHART_HEIGHT} />
-      </Column>
-    </Row>
+    <Card accessibilityLabel={`My hours, last 7 days: ${dutyTime}`} onPress={onPress}>
+      <Row gap="md">
+        <Column isFlexible>
+          <Text variant="title" isTabular>
+            {dutyTime}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            Last 7 days
+          </Text>
+        </Column>
+        <Column style={styles.chart}>
+          <BarChart bars={bars} height={CHART_HEIGHT} />
+        </Column>
+      </Row>
+    </Card>
   );
 }
 
-function PendingHours({ hasFailed }: { hasFailed: boolean }) {
-  if (!hasFailed) return <Skeleton height={CHART_HEIGHT} />;
+function PendingHours({ hasFailed, onPress }: { hasFailed: boolean; onPress: () => void }) {
   return (
-    <Column>
-      <Text variant="bodyStrong">{"Couldn't load your hours"}</Text>
-      <Text variant="bodySmall" color="textMuted">
-        Tap to try again
-      </Text>
-    </Column>
+    <Card accessibilityLabel="My hours" onPress={onPress}>
+      {hasFailed ? (
+        <Column>
+          <Text variant="bodyStrong">{"Couldn't load your hours"}</Text>
+          <Text variant="bodySmall" color="textMuted">
+            Tap to try again
+          </Text>
+        </Column>
+      ) : (
+        <Skeleton height={CHART_HEIGHT} />
+      )}
+    </Card>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Card, Column, Row, StatTile, Text } from '@/components/ui';
+import { Card, Column, Divider, Row, Text } from '@/components/ui';
 import type { MinuteTotals } from '@/domain/hours';
 import { formatMinutes } from '@/lib/format/duration';
 
@@ -23,15 +23,26 @@ export function HoursTotalCard({ label, total, children }: HoursTotalCardProps) 
           </Text>
         </Column>
         {children}
-        <Row align="stretch" isWrapping>
-          <StatTile value={formatMinutes(total.scheduledMinutes)} label="Scheduled" />
-          <StatTile value={formatMinutes(total.unionMinutes)} label="Combined" />
-        </Row>
-        <Text variant="caption" color="textMuted">
-          On duty is time with the duty switch on. Scheduled is shift time up to now. Combined counts time in either
-          once.
-        </Text>
+        <Divider />
+        <TotalLine label="Scheduled" description="Shifts, up to now" minutes={total.scheduledMinutes} />
+        <TotalLine label="Combined" description="Switched on or in a shift" minutes={total.unionMinutes} />
       </Column>
     </Card>
+  );
+}
+
+function TotalLine({ label, description, minutes }: { label: string; description: string; minutes: number }) {
+  return (
+    <Row justify="space-between" isWrapping accessible>
+      <Column>
+        <Text variant="label">{label}</Text>
+        <Text variant="caption" color="textMuted">
+          {description}
+        </Text>
+      </Column>
+      <Text variant="bodyStrong" isTabular>
+        {formatMinutes(minutes)}
+      </Text>
+    </Row>
   );
 }

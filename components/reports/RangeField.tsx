@@ -26,7 +26,7 @@ export function RangeField({ value, today, onChange }: RangeFieldProps) {
     <>
       <PickerField
         label="Period"
-        value={preset ? `${preset.label} · ${formatDateRange(range)}` : formatDateRange(range)}
+        value={preset ? `${preset.label} · ${formatDateRange(range, 'd MMM')}` : formatDateRange(range)}
         onPress={() => setOpenSheet('presets')}
       />
       <OptionSheet

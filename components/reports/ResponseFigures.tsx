@@ -4,14 +4,11 @@ import type { DateRange } from '@/domain/date-range';
 import type { ResponseReport } from '@/domain/response-report';
 import { formatCount } from '@/domain/text';
 import { useApiQuery } from '@/lib/api/useApiQuery';
-import { formatDuration } from '@/lib/format/duration';
-import { formatShare } from '@/lib/reports/report-text';
+import { formatMedian, formatShare } from '@/lib/reports/report-text';
 import { REPORT_TIMEOUT_MS } from '@/lib/reports/report-timeout';
 import { NightAlertsSection, NoisiestSourcesSection } from './AlertRankings';
 import { RangeChart } from './RangeChart';
 import { ReportLoader } from './ReportLoader';
-
-const formatMedian = (durationMs: number | null) => (durationMs === null ? 'None yet' : formatDuration(durationMs));
 
 export function ResponseFigures({ range, today }: { range: DateRange; today: string }) {
   const query = useApiQuery(getResponseReportEndpoint, { query: range, timeoutMs: REPORT_TIMEOUT_MS });

@@ -1,13 +1,24 @@
-import { Card, Column, IconTile, Row, Skeleton, Text } from '@/components/ui';
+import { Card, Column, IconTile, ListGroup, ListRow, Row, Skeleton, Text } from '@/components/ui';
 import { formatCount } from '@/domain/text';
 import { useMemberHours } from '@/hooks/reports/useMemberHours';
 import { formatMinutes } from '@/lib/format/duration';
 import { radii } from '@/lib/theme/tokens';
 
-/** Renders nothing if the request fails: the report below it shows the error. */
 export function TodayCard({ userId, today }: { userId: string; today: string }) {
-  const { data, error } = useMemberHours(userId, { from: today, to: today });
-  if (!data) return error ? null : <Skeleton height={70} radius={radii.card} />;
+  const { data, error, refetch } = useMemberHours(userId, { from: today, to: today });
+  if (error && !data) {
+    return (
+      <ListGroup>
+        <ListRow
+          icon="sync-alert"
+          title="Couldn't load today's hours"
+          subtitle="Tap to try again"
+          onPress={() => void refetch()}
+        />
+      </ListGroup>
+    );
+  }
+  if (!data) return <Skeleton height={70} radius={radii.card} />;
 
   const { sessionMinutes } = data.total;
   const minuteCount = formatCount(sessionMinutes, 'minute');

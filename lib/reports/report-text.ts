@@ -1,20 +1,23 @@
 import type { DateRange } from '@/domain/date-range';
 import type { MinuteTotals } from '@/domain/hours';
+import { MINUTE_MS, SECOND_MS } from '@/domain/primitives';
 import type { Zone } from '@/domain/zone';
 import { formatCalendarDate, formatZoneDateTime, formatZonePeriod } from '@/domain/zone-format';
-import { formatMinutes } from '@/lib/format/duration';
+import { formatDuration, formatMinutes } from '@/lib/format/duration';
 
 /** "5 – 11 Jan 2027", "28 Jan – 3 Feb 2027" or "28 Dec 2026 – 3 Jan 2027". */
-export function formatDateRange({ from, to }: DateRange): string {
-  const lastDay = formatCalendarDate(to, 'd MMM yyyy');
+export function formatDateRange({ from, to }: DateRange, datePattern = 'd MMM yyyy'): string {
+  const lastDay = formatCalendarDate(to, datePattern);
   if (from === to) return lastDay;
   if (from.slice(0, 7) === to.slice(0, 7)) return `${formatCalendarDate(from, 'd')} – ${lastDay}`;
   const isSameYear = from.slice(0, 4) === to.slice(0, 4);
-  return `${formatCalendarDate(from, isSameYear ? 'd MMM' : 'd MMM yyyy')} – ${lastDay}`;
+  return `${formatCalendarDate(from, isSameYear ? 'd MMM' : datePattern)} – ${lastDay}`;
 }
 
+/** Non-breaking spaces let the text wrap only between the two totals. */
 export function formatScheduleTotals({ scheduledMinutes, unionMinutes }: MinuteTotals): string {
-  return `Scheduled ${formatMinutes(scheduledMinutes)} · Combined ${formatMinutes(unionMinutes)}`;
+  const parts = [`Scheduled ${formatMinutes(scheduledMinutes)}`, `Combined ${formatMinutes(unionMinutes)}`];
+  return parts.map((part) => part.replaceAll(' ', '\u00A0')).join(' · ');
 }
 
 /** `end` is null for a running session. */
@@ -25,4 +28,12 @@ export function formatSessionTimes(zone: Zone, start: Date, end: Date | null): s
 /** "25%" for a `share` of 0.25. A share that is not zero never reads as 0%. */
 export function formatShare(share: number): string {
   return share > 0 && share < 0.01 ? '< 1%' : `${Math.round(share * 100)}%`;
+}
+
+/** Keeps the seconds below ten minutes, where they still matter: "1 min 18 s". */
+export function formatMedian(durationMs: number | null): string {
+  if (durationMs === null) return 'None yet';
+  const remainderMs = durationMs % MINUTE_MS;
+  const hasSeconds = durationMs > MINUTE_MS && durationMs < 10 * MINUTE_MS && remainderMs >= SECOND_MS;
+  return hasSeconds ? `${formatDuration(durationMs)} ${formatDuration(remainderMs)}` : formatDuration(durationMs);
 }

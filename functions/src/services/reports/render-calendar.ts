@@ -19,7 +19,8 @@ export async function renderCalendar({ db, clock }: ServerContext, member: Membe
     listMemberShifts(db, member, { start: addDays(now, -PAST_DAY_COUNT), end: addDays(now, FUTURE_DAY_COUNT) }),
   ]);
   return new ICalCalendar({
-    name: `${team.name} shifts`,
+    // ical-generator escapes the text of events, but writes the calendar's name as it is.
+    name: `${team.name.replace(/\s+/g, ' ')} shifts`,
     prodId: { company: 'Rousewell', product: 'Shifts' },
     ttl: REFRESH_INTERVAL_SECONDS,
     events: shifts.map(({ id, start, end, tier, originalUserId }) => ({
