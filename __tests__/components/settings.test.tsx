@@ -63,7 +63,7 @@ describe('Settings', () => {
 
     expect(await screen.findByLabelText('Alert sounds')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Sources')).toBeNull();
-    expect(screen.queryByLabelText('Escalation policy')).toBeNull();
+    expect(screen.queryByLabelText('Team settings')).toBeNull();
   });
 
   test('changes the appearance', async () => {

@@ -51,7 +51,6 @@ export const SETTINGS_GROUPS: { title: string; links: SettingsLink[] }[] = [
         icon: 'stairs-up',
         title: 'Escalation policy',
         subtitle: 'Who is next when nobody answers',
-        isManagerOnly: true,
       },
       {
         route: 'AlertPresets',
