@@ -19,6 +19,26 @@ describe('decoding', () => {
     expect(await parseEvent(body)).toMatchObject({ title: 'Kühlung aus' });
   });
 
+  test.each([
+    ['windows-1251', Buffer.from([0xd1, 0xe1, 0xee, 0xe9]), 'Сбой'],
+    ['"Shift_JIS"', Buffer.from([0x8c, 0x78, 0x95, 0xf1]), '警報'],
+    ['windows-1252', Buffer.from([0x35, 0x96, 0x39, 0x80]), '5–9€'],
+  ])('decodes the declared charset %s', async (charset, body, title) => {
+    const headers = { 'content-type': `text/plain; charset=${charset}` };
+
+    expect(await parseEvent(body, { headers })).toMatchObject({ title });
+  });
+
+  test.each([
+    ['iso-8859-1', Buffer.from(JSON_TEXT)],
+    ['utf-8', Buffer.from(JSON_TEXT, 'latin1')],
+    ['no-such-charset', Buffer.from(JSON_TEXT, 'latin1')],
+  ])('ignores the wrong charset %s', async (charset, body) => {
+    const headers = { 'content-type': `text/plain; charset=${charset}` };
+
+    expect(await parseEvent(body, { headers })).toMatchObject({ title: 'Kühlung aus' });
+  });
+
   test('reads JSON that is labelled as a form', async () => {
     const headers = { 'content-type': 'application/x-www-form-urlencoded' };
 

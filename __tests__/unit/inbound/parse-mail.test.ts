@@ -35,6 +35,7 @@ describe('title and text', () => {
 
   test.each([
     ['iso-8859-1', Buffer.from('Kälte', 'latin1'), 'Kälte'],
+    ['windows-1252', Buffer.from([0x35, 0x96, 0x39, 0x80]), '5–9€'],
     ['koi8-r', Buffer.from([0xf3, 0xc2, 0xcf, 0xca]), 'Сбой'],
     ['shift_jis', Buffer.from([0x8c, 0x78, 0x95, 0xf1]), '警報'],
   ])('decodes %s', async (charset, content, expected) => {

@@ -1,8 +1,8 @@
-import { isUtf8 } from 'node:buffer';
 import type { Refusal } from '@/domain/inbound-limits';
 import { isJsonObject } from '@/domain/json-fields';
 import { TEXT_KEYS, TITLE_KEYS } from './formats/generic';
 import { parseBoundedJson, parseJsonOrText } from './bounded-json';
+import { decodeText } from './charset';
 
 export type DecodeResult = { status: 'decoded'; payload: unknown } | Refusal;
 
@@ -11,12 +11,6 @@ type FormEntry = [name: string, value: string];
 const FORM_FIELD = /^[\w.%+[\]-]+=/;
 /** Form fields in which senders wrap a whole JSON document. */
 const JSON_FIELD_NAMES = ['payload', 'data', 'json'];
-
-/** Windows PowerShell and PLC gateways send their code page, or UTF-16 with a BOM, without declaring it. */
-function decodeText(bytes: Uint8Array): string {
-  if (bytes[0] === 0xff && bytes[1] === 0xfe) return new TextDecoder('utf-16le').decode(bytes);
-  return new TextDecoder(isUtf8(bytes) ? 'utf-8' : 'windows-1252').decode(bytes);
-}
 
 /** `curl -d` leaves spaces unescaped. A known field name tells such a form from prose like "level=3 is too low". */
 function isUrlEncodedForm(text: string): boolean {
@@ -48,11 +42,11 @@ function toFormPayload(entries: FormEntry[]): unknown {
 
 /**
  * Reads a body as JSON, else as a form, else as text. Senders mislabel bodies, so `contentType` only supplies the
- * boundary of a multipart form.
+ * charset and the boundary of a multipart form.
  */
 export async function decodeBody(bytes: Uint8Array, contentType = ''): Promise<DecodeResult> {
   // A PLC sends its whole fixed-size buffer, padded with NUL.
-  const text = decodeText(bytes).replaceAll('\0', '').trim();
+  const text = decodeText(bytes, contentType).replaceAll('\0', '').trim();
 
   const json = parseBoundedJson(text);
   if (json.status === 'too_deep') return { status: 'refused', code: 'nesting_too_deep' };

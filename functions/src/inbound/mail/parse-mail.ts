@@ -7,6 +7,7 @@ import { listJsonFields } from '@/domain/json-fields';
 import { MAX_MEDIA_BYTES } from '@/domain/media';
 import { truncateText } from '@/domain/text';
 import { detectMediaType } from '../../services/media/media-type';
+import { restoreWindows1252Characters } from '../charset';
 import { isAutomaticReply } from './automatic-reply';
 import { type MailContent, type MailFile, readMailContent } from './mail-content';
 
@@ -63,8 +64,8 @@ export async function parseMail(message: Uint8Array): Promise<MailResult> {
   const { audioFiles, notes } = selectAudioFiles(content.files);
   const event: TriggerEvent = {
     action: 'trigger',
-    title: content.subject,
-    text: content.text,
+    title: restoreWindows1252Characters(content.subject),
+    text: restoreWindows1252Characters(content.text),
     params: [...listJsonFields({ From: mail.from?.address }), ...notes],
     redeliveryKey: createRedeliveryKey(mail, content),
   };
