@@ -2,6 +2,8 @@ export type ReplyAction = 'acknowledge' | 'close';
 
 const REPLY_CODE = /(?<!\d)\d{3}[ .-]?\d{3}(?!\d)/g;
 const SIGNATURE = /\bsent (from|with|via)\b.*/s;
+/** A question or a refusal that has no words. Taking it for an acknowledgement would stop the escalation. */
+const QUESTION_OR_REFUSAL = /[?❓👎❌🚫⛔🙅]/u;
 
 const CLOSE_WORDS = new Set(['close', 'closed', 'resolve', 'resolved']);
 
@@ -22,6 +24,7 @@ const ACTION_BY_KEY = new Map<string, ReplyAction>([
  */
 export function parseTextReply(text: string): { action: ReplyAction; replyCode: string } | null {
   const normalizedText = text.normalize('NFKC').toLowerCase().replace(SIGNATURE, '');
+  if (QUESTION_OR_REFUSAL.test(normalizedText)) return null;
   const [code, ...otherCodes] = normalizedText.match(REPLY_CODE) ?? [];
   const words: string[] = normalizedText.match(/\p{Letter}+/gu) ?? [];
   if (!code || otherCodes.length > 0 || !words.every((word) => CLOSE_WORDS.has(word) || NEUTRAL_WORDS.has(word))) {
