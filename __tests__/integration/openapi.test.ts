@@ -57,10 +57,12 @@ test('every operation that documents an ID token refuses a request without one',
   expect(new Set(responses.map(({ status }) => status))).toEqual(new Set([401]));
 });
 
-test('leaves no field of any body without a type', () => {
+test('leaves no field of any body without a type', async () => {
   const emptySchemaPattern = /"(?!additionalProperties|default)\w+":\{\}|[[,]\{\}[\],]/g;
 
-  expect(JSON.stringify(document.paths).match(emptySchemaPattern)).toBeNull();
+  const { body } = await server.request(null, getOpenApiEndpoint);
+
+  expect(JSON.stringify(body).match(emptySchemaPattern)).toBeNull();
 });
 
 test('names the API URL as its server', () => {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { BottomSheet, Card, Column, CopyField, ListGroup, ListRow, Section, StackScreen, Text } from '@/components/ui';
 import type { SourceDetails } from '@/domain/api/source-endpoints';
-import { listSetupGuides, type SetupGuide } from '@/lib/sources/setup-guides';
+import { listSetupGuides, type SetupGuide } from './setup-guides';
 
 function SetupSteps({ guide }: { guide: SetupGuide }) {
   return guide.steps.map(({ text, snippet }, index) => (
@@ -29,7 +29,7 @@ export function SetupGuides({ source }: { source: SourceDetails }) {
         <Section title="Choose your tool" footer={`The steps already contain the address of ${source.name}.`}>
           <ListGroup>
             {guides.map((guide) => (
-              <ListRow key={guide.tool} title={guide.tool} onPress={() => setOpenGuide(guide)} />
+              <ListRow key={guide.tool} icon={guide.icon} title={guide.tool} onPress={() => setOpenGuide(guide)} />
             ))}
           </ListGroup>
         </Section>

@@ -1,3 +1,4 @@
+import type { IconName } from '@/components/ui';
 import type { SourceKind } from '@/domain/source';
 
 interface SetupStep {
@@ -8,6 +9,7 @@ interface SetupStep {
 
 export interface SetupGuide {
   tool: string;
+  icon: IconName;
   steps: SetupStep[];
 }
 
@@ -17,6 +19,7 @@ function listMonitoringGuides(url: string): SetupGuide[] {
   return [
     {
       tool: 'Prometheus Alertmanager',
+      icon: 'fire',
       steps: [
         createStep(
           'Add this under receivers in alertmanager.yml.',
@@ -28,6 +31,7 @@ function listMonitoringGuides(url: string): SetupGuide[] {
     },
     {
       tool: 'Grafana',
+      icon: 'chart-areaspline',
       steps: [
         createStep('Under Alerting, add a contact point of type Webhook.', 'URL', url),
         { text: 'Choose it in a notification policy or an alert rule.' },
@@ -35,6 +39,7 @@ function listMonitoringGuides(url: string): SetupGuide[] {
     },
     {
       tool: 'Zabbix',
+      icon: 'server-network',
       steps: [
         createStep('Open the built-in Opsgenie media type and set this parameter.', 'opsgenie_api', `${url}/v2/alerts`),
         { text: 'Set opsgenie_token to any text and opsgenie_web to any URL, and enable the media type.' },
@@ -43,6 +48,7 @@ function listMonitoringGuides(url: string): SetupGuide[] {
     },
     {
       tool: 'Uptime Kuma',
+      icon: 'pulse',
       steps: [
         createStep('Under Settings, Notifications, add a Webhook.', 'Post URL', url),
         { text: 'Choose the application/json preset as the body, and turn it on for your monitors.' },
@@ -50,6 +56,7 @@ function listMonitoringGuides(url: string): SetupGuide[] {
     },
     {
       tool: 'Azure Monitor',
+      icon: 'microsoft-azure',
       steps: [
         createStep('Add a Webhook action to an action group.', 'URI', url),
         { text: 'Enable the common alert schema, and add the group to your alert rules.' },
@@ -57,6 +64,7 @@ function listMonitoringGuides(url: string): SetupGuide[] {
     },
     {
       tool: 'AWS CloudWatch and SNS',
+      icon: 'aws',
       steps: [
         createStep('Add an HTTPS subscription to an SNS topic.', 'Endpoint', url),
         { text: 'An alert arrives here with a confirmation link. Open it.' },
@@ -70,6 +78,7 @@ function listServiceGuides(url: string): SetupGuide[] {
   return [
     {
       tool: 'Jira Service Management',
+      icon: 'jira',
       steps: [
         createStep('Under System, WebHooks, create a webhook.', 'URL', url),
         { text: 'Choose issue created, updated and deleted, with a JQL filter for the issues that should alert.' },
@@ -77,6 +86,7 @@ function listServiceGuides(url: string): SetupGuide[] {
     },
     {
       tool: 'ServiceNow',
+      icon: 'ticket-confirmation-outline',
       steps: [
         { text: 'Add an asynchronous business rule on Incident, for insert and update.' },
         createStep(
@@ -88,6 +98,7 @@ function listServiceGuides(url: string): SetupGuide[] {
     },
     {
       tool: 'OPC UA and Node-RED',
+      icon: 'factory',
       steps: [
         createStep('Add an http request node with the method POST.', 'URL', url),
         {
@@ -97,6 +108,7 @@ function listServiceGuides(url: string): SetupGuide[] {
     },
     {
       tool: 'Tools that send to PagerDuty',
+      icon: 'swap-horizontal',
       steps: [
         createStep('Replace the Events API v2 address.', 'Events API address', `${url}/v2/enqueue`),
         { text: 'The routing key can be any text.' },
@@ -104,6 +116,7 @@ function listServiceGuides(url: string): SetupGuide[] {
     },
     {
       tool: 'Tools that send to Opsgenie',
+      icon: 'swap-horizontal',
       steps: [
         createStep('Replace https://api.opsgenie.com with this.', 'API URL', url),
         { text: 'The API key can be any text.' },
@@ -111,6 +124,7 @@ function listServiceGuides(url: string): SetupGuide[] {
     },
     {
       tool: 'Checkmk, Ignition and SIGNL4 senders',
+      icon: 'swap-horizontal',
       steps: [
         createStep('Replace the SIGNL4 webhook address.', 'URL', url),
         { text: 'Checkmk has that address in its plug-in: change it in a local copy of the plug-in.' },
@@ -118,6 +132,7 @@ function listServiceGuides(url: string): SetupGuide[] {
     },
     {
       tool: 'Scripts, CloudEvents and any JSON',
+      icon: 'code-json',
       steps: [
         createStep(
           'Post JSON, a form, plain text or a CloudEvent.',
@@ -135,6 +150,7 @@ function listVoiceGuides(url: string): SetupGuide[] {
   return [
     {
       tool: 'Siri Shortcuts',
+      icon: 'apple',
       steps: [
         { text: 'Start a shortcut with Dictate Text.' },
         createStep('Add Get Contents of URL: POST, with a JSON field title set to the dictated text.', 'URL', url),
@@ -143,6 +159,7 @@ function listVoiceGuides(url: string): SetupGuide[] {
     },
     {
       tool: 'Home Assistant',
+      icon: 'home-assistant',
       steps: [
         createStep(
           'Add this under rest_command in configuration.yaml.',
@@ -154,9 +171,10 @@ function listVoiceGuides(url: string): SetupGuide[] {
     },
     {
       tool: 'Alexa',
+      icon: 'speaker',
       steps: [
         createStep('Create a custom skill with an HTTPS endpoint.', 'Endpoint', url),
-        { text: 'Add RaiseAlertIntent with a slot named title, of type AMAZON.SearchQuery, and build the model.' },
+        { text: 'Add RaiseAlertIntent with the sample “report {title}”, where title is an AMAZON.SearchQuery slot.' },
       ],
     },
   ];
@@ -166,6 +184,7 @@ function listMailGuides(address: string): SetupGuide[] {
   return [
     {
       tool: 'Anything that sends email',
+      icon: 'email-outline',
       steps: [
         createStep('Add this as a recipient of the tool’s or device’s notifications.', 'Recipient', address),
         { text: 'The subject becomes the title, and the body the text. An mp3 of up to 10 MB is attached.' },
