@@ -5,14 +5,14 @@ import { getAddressLabel } from '@/lib/sources/source-text';
 import { showToast } from '@/lib/stores/toast-store';
 import { ConfirmedIconButton } from './ConfirmedIconButton';
 
-export function SourceAddress({ source }: { source: SourceDetails }) {
+export function SourceAddress({ source, isCompact }: { source: SourceDetails; isCompact?: boolean }) {
   const regeneration = useSourceCommand(regenerateSourceTokenEndpoint, {
     onSuccess: () => showToast('Regenerated. Give your tools the new address.', { tone: 'success' }),
   });
   return (
     <Row gap="xs">
       <Column isFlexible>
-        <CopyField label={getAddressLabel(source)} value={source.address} />
+        <CopyField label={getAddressLabel(source)} value={source.address} isCompact={isCompact} />
       </Column>
       <ConfirmedIconButton
         icon="autorenew"

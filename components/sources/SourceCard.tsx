@@ -37,7 +37,7 @@ export function SourceCard({ source, now, onPress }: { source: SourceDetails; no
           <Icon name="chevron-right" size={20} color="textMuted" />
         </Row>
       </Touchable>
-      <SourceAddress source={source} />
+      <SourceAddress source={source} isCompact />
     </Card>
   );
 }

@@ -8,7 +8,14 @@ import { Text } from './Text';
 
 const CONFIRMATION_MS = 2000;
 
-export function CopyField({ label, value }: { label: string; value: string }) {
+interface CopyFieldProps {
+  label: string;
+  value: string;
+  /** Shortens the value to one line. All of it is still copied. */
+  isCompact?: boolean;
+}
+
+export function CopyField({ label, value, isCompact }: CopyFieldProps) {
   const styles = useFieldStyles();
   const [isCopied, setIsCopied] = useState(false);
 
@@ -30,7 +37,12 @@ export function CopyField({ label, value }: { label: string; value: string }) {
         <Text variant="caption" color={isCopied ? 'success' : 'textMuted'}>
           {isCopied ? 'Copied' : label}
         </Text>
-        <Text variant="bodySmall" selectable>
+        <Text
+          variant="bodySmall"
+          selectable={!isCompact}
+          numberOfLines={isCompact ? 1 : undefined}
+          ellipsizeMode="middle"
+        >
           {value}
         </Text>
       </Column>
