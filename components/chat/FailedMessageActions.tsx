@@ -20,7 +20,8 @@ export function FailedMessageActions({ actionId }: { actionId: string }) {
         isDestructive
         title="Delete this message?"
         message="It was not sent, so nobody has seen it."
-        confirmLabel="Delete"
+        confirmLabel="Delete it"
+        cancelLabel="Keep it"
         onConfirm={() => void outbox.discard(actionId)}
         onDismiss={() => setIsConfirming(false)}
       />

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import {
   BottomSheet,
   EmptyState,
@@ -26,6 +27,7 @@ interface TimeZoneSheetProps {
 export function TimeZoneSheet({ value, onSelect, onDismiss }: TimeZoneSheetProps) {
   const [search, setSearch] = useState('');
   const { data, error, refetch } = useApiQuery(listTimeZonesEndpoint, {});
+  const { height } = useWindowDimensions();
   const phoneZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
   const matches = data && searchTimeZones(data.items, search, [value, phoneZone]);
 
@@ -56,7 +58,10 @@ export function TimeZoneSheet({ value, onSelect, onDismiss }: TimeZoneSheetProps
   return (
     <BottomSheet isVisible title="Time zone" onDismiss={onDismiss}>
       <SearchField label="Search by city or zone" value={search} onChangeText={setSearch} autoFocus />
-      {renderResults()}
+      {/* Keeps the sheet at full height, so that the search field does not move while the results shrink. */}
+      <View style={{ minHeight: height }}>
+        <View>{renderResults()}</View>
+      </View>
       {matches && matches.length > MAX_VISIBLE_ZONE_COUNT && (
         <Text variant="caption" color="textMuted" align="center">
           Search to find the other {matches.length - MAX_VISIBLE_ZONE_COUNT} time zones

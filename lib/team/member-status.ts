@@ -25,7 +25,10 @@ function formatShiftStart({ start }: Shift, { zone, now }: UpcomingSchedule): st
 }
 
 /** What follows "On duty": "until 06:00" during a shift, otherwise "since 23:40". */
-export function describeOnDuty(member: Member, { shifts, zone, now }: UpcomingSchedule): string {
+export function describeOnDuty(
+  member: Pick<Member, 'id' | 'onDutySince'>,
+  { shifts, zone, now }: UpcomingSchedule,
+): string {
   const primaryShifts = shifts.filter(({ userId, tier }) => userId === member.id && tier === 'primary');
   const currentPeriod = mergePeriods(primaryShifts).find((period) => containsTime(period, now));
   if (currentPeriod) return `until ${formatNearbyTime(zone, currentPeriod.end, now)}`;
@@ -33,7 +36,7 @@ export function describeOnDuty(member: Member, { shifts, zone, now }: UpcomingSc
 }
 
 /** "Next shift today 06:00", "Manager · today 14:00", "Backup until 08:00" or "No shift planned". */
-export function describeOffDuty(member: Member, schedule: UpcomingSchedule): string {
+export function describeOffDuty(member: Pick<Member, 'id' | 'role'>, schedule: UpcomingSchedule): string {
   const { zone, now } = schedule;
   const shift = schedule.shifts.find(({ userId }) => userId === member.id);
   const isManager = member.role === 'manager';

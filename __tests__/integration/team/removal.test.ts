@@ -11,6 +11,7 @@ import {
 } from '@/domain/api/alert-endpoints';
 import { createCalendarFeedEndpoint } from '@/domain/api/calendar-feed-endpoints';
 import { setDutyEndpoint } from '@/domain/api/duty-endpoints';
+import { attachPhotoEndpoint } from '@/domain/api/media-endpoints';
 import { getPolicyEndpoint, updatePolicyEndpoint } from '@/domain/api/policy-endpoints';
 import { requestSignInCodeEndpoint } from '@/domain/api/sign-in-endpoints';
 import {
@@ -207,6 +208,19 @@ describe('the notice to managers', () => {
     expect((await takeRemovalMessages()).recipients).toEqual([]);
   });
 
+  test('asks to renew the connections after a manager is removed', async () => {
+    await runTransaction(server.context, (transaction) =>
+      transaction.update(membersCollection, team.ben.userId, { role: 'manager' }),
+    );
+
+    await removeBen();
+
+    expect(await takeRemovalMessages()).toMatchObject({
+      recipients: ['mail Ana', 'push Ana'],
+      mailText: expect.stringContaining('Regenerate the addresses of your sources'),
+    });
+  });
+
   test('is always sent when a member leaves by themselves', async () => {
     await deleteBensAccount();
 
@@ -259,6 +273,17 @@ describe('account deletion', () => {
 
   test('keeps a photo that another member also uses', async () => {
     const photoKey = await givePhotoTo(team.ben, team.mara);
+
+    await completeDeletion();
+
+    expect(await server.context.objectStore.get(photoKey)).not.toBeNull();
+  });
+
+  test('keeps a photo that is attached to an alert', async () => {
+    const photoKey = await givePhotoTo(team.ben);
+    const { id: mediaId } = await storeMedia(server.context, { teamId: team.teamId, bytes: createJpegBytes() });
+    const { id: alertId } = await server.call(team.mara, createAlertEndpoint, { body: { title: 'Leak' } });
+    await server.call(team.mara, attachPhotoEndpoint, { params: { alertId }, body: { mediaId } });
 
     await completeDeletion();
 

@@ -39,7 +39,9 @@ export const scenarios: Scenario[] = [
     async run(context) {
       await context.navigate('ChatChannel', { channelId: 'unknown' });
       await sendMessage(context, 'On my way.');
-      await context.page.getByText('Not sent', { exact: true }).last().waitFor();
+      const toast = context.page.getByText("Your message wasn't sent.");
+      await toast.waitFor();
+      await toast.waitFor({ state: 'hidden' });
     },
   },
   {

@@ -6,6 +6,7 @@ import type { Transaction } from '../../db/transaction';
 import { describeError } from '../../describe-error';
 import { implementRetriedTask } from '../../tasks/retried-task';
 import { defineTaskType, scheduleTask } from '../../tasks/task';
+import { getAttachedMediaCollection } from '../media/attached-media';
 import { getMediaCollection, getMediaObjectKey } from '../media/media-collection';
 import { listActiveMembers } from './members';
 
@@ -17,15 +18,22 @@ const erasureTaskType = defineTaskType(
   z.object({ teamId: z.string(), userId: z.string(), photoId: z.string().nullable() }),
 );
 
-/** Media ids are content hashes, so two members who chose the same picture share one file. */
-async function findUnsharedPhotoId(transaction: Transaction, { id, teamId, photoUrl }: Member): Promise<string | null> {
-  const mediaId = idSchema.safeParse(photoUrl?.split('/').at(-1)).data;
-  if (!mediaId) return null;
-  const [media, members] = await Promise.all([
-    transaction.get(getMediaCollection(teamId), mediaId),
-    listActiveMembers(transaction, teamId, (query) => query.where('photoUrl', '==', photoUrl)),
+function getPhotoId({ photoUrl }: Member): string | undefined {
+  return idSchema.safeParse(photoUrl?.split('/').at(-1)).data;
+}
+
+/** A member writes their own `photoUrl`, so it can name a file that a teammate or an alert also uses. */
+async function findUnsharedPhotoId(transaction: Transaction, member: Member): Promise<string | null> {
+  const photoId = getPhotoId(member);
+  if (!photoId) return null;
+  const [media, attachment, members] = await Promise.all([
+    transaction.get(getMediaCollection(member.teamId), photoId),
+    transaction.get(getAttachedMediaCollection(member.teamId), photoId),
+    listActiveMembers(transaction, member.teamId),
   ]);
-  return media?.kind === 'image' && members.every((member) => member.id === id) ? mediaId : null;
+  const isShared =
+    attachment !== null || members.some((other) => other.id !== member.id && getPhotoId(other) === photoId);
+  return media?.kind === 'image' && !isShared ? photoId : null;
 }
 
 /** Erases name, address, number and photo. The document stays, because hours and history refer to its id. */

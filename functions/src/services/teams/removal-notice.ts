@@ -11,6 +11,10 @@ import { scheduleMail, schedulePushNotice } from '../notifications/notices';
 import { listManagers } from './members';
 
 const MAX_LISTED_ITEM_COUNT = 20;
+const MANAGER_FOLLOW_UPS = [
+  'Regenerate the addresses of your sources',
+  'Check where your outbound webhooks send alerts',
+];
 
 interface RemovalReport {
   team: Team;
@@ -30,7 +34,7 @@ interface Consequence {
 }
 
 /** Most urgent first. */
-function listConsequences({ team, gaps, heldAlerts, vacatedLevels }: RemovalReport, now: Date): Consequence[] {
+function listConsequences({ team, member, gaps, heldAlerts, vacatedLevels }: RemovalReport, now: Date): Consequence[] {
   const zone = getZone(team.timeZone, now);
   return [
     {
@@ -49,6 +53,12 @@ function listConsequences({ team, gaps, heldAlerts, vacatedLevels }: RemovalRepo
       summary: `${formatCount(vacatedLevels.length, 'escalation level')} to review`,
       heading: 'These escalation levels named nobody else, and now go to the managers:',
       items: vacatedLevels.map((level) => `Level ${level}`),
+      link: links.team,
+    },
+    {
+      summary: 'connections to check',
+      heading: 'These belong to the team, so a former manager may still be able to use them:',
+      items: member.role === 'manager' ? MANAGER_FOLLOW_UPS : [],
       link: links.team,
     },
   ].filter(({ items }) => items.length > 0);
