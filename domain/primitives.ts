@@ -8,9 +8,13 @@ export const DAY_MS = 24 * HOUR_MS;
 /** Safe as one segment of a URL or of a Firestore path. */
 export const idSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,127}$/, 'This is not a valid id');
 
+/** Leaves room for date arithmetic, since Firestore stores only the years 1 to 9999. */
+const SUPPORTED_YEAR_PATTERN = /^(19|2)/;
+
 /** An ISO 8601 time with an offset, as the API accepts it. */
 export const isoDateTimeSchema = z.iso
-  .datetime({ offset: true, error: 'Use a time such as 2027-03-22T08:00:00Z' })
+  .datetime({ offset: true, abort: true, error: 'Use a time such as 2027-03-22T08:00:00Z' })
+  .regex(SUPPORTED_YEAR_PATTERN, 'Use a time in the years 1900 to 2999')
   .transform((text) => new Date(text));
 
 const timestampSchema = z

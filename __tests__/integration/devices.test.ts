@@ -2,6 +2,7 @@ import type { SampleMember } from '@/dev/server/create-sample-team';
 import { registerDeviceEndpoint, removeDeviceEndpoint } from '@/domain/api/device-endpoints';
 import { membersCollection } from '@/domain/collections';
 import { MINUTE_MS } from '@/domain/primitives';
+import { MAX_DEVICE_COUNT } from '@/functions/src/services/devices/devices';
 import { PipelineDriver } from '../support/pipeline-driver';
 import { setUpTestServer } from '../support/set-up-test-server';
 
@@ -76,6 +77,17 @@ test("does not let a member revoke a teammate's phone", async () => {
   await driver.raiseAlert();
 
   expect(takePushTokens()).toEqual([driver.ana.pushToken]);
+});
+
+test("replaces a member's oldest phone past the limit", async () => {
+  const driver = await PipelineDriver.create(server);
+  const tokens = Array.from({ length: MAX_DEVICE_COUNT }, (_, index) => `token-${index}`);
+  await server.advanceTime(MINUTE_MS);
+  for (const token of tokens) await registerPhone(driver.ana, token, token);
+
+  await driver.raiseAlert();
+
+  expect(takePushTokens().sort()).toEqual(tokens);
 });
 
 test('does not let an update from a revoked phone register it again', async () => {

@@ -6,6 +6,8 @@ import type { Transaction } from '../../db/transaction';
 
 /** Firestore's limit for an `in` filter. */
 const MAX_FILTER_VALUE_COUNT = 30;
+/** Bounds the deliveries per recipient. A further registration replaces the oldest. */
+export const MAX_DEVICE_COUNT = 10;
 
 export async function listDevices(reader: Reader, userIds: readonly string[]): Promise<Device[]> {
   const queries = [];
@@ -47,16 +49,21 @@ export async function registerDevice(
   registration: DeviceRegistration,
 ): Promise<void> {
   const { id, pushToken } = registration;
-  const [previousVersions, devicesWithToken] = await Promise.all([
+  const [previousVersions, ownDevices, devicesWithToken] = await Promise.all([
     transaction.getMany(devicesCollection, [id]),
+    listDevices(transaction, [owner.id]),
     pushToken === null
       ? []
       : transaction.query(devicesCollection, (query) => query.where('pushToken', '==', pushToken)),
   ]);
+  const surplusDevices = ownDevices
+    .filter((device) => device.id !== id && (pushToken === null || device.pushToken !== pushToken))
+    .sort((first, second) => second.registeredAt.getTime() - first.registeredAt.getTime())
+    .slice(MAX_DEVICE_COUNT - 1);
   const previousOwnerIds = [...previousVersions, ...devicesWithToken].map(({ userId }) => userId);
   await changeDevices(transaction, [owner.id, ...previousOwnerIds], {
     saved: [{ ...registration, userId: owner.id, teamId: owner.teamId, registeredAt: transaction.now }],
-    removed: devicesWithToken.filter((device) => device.id !== id),
+    removed: [...devicesWithToken.filter((device) => device.id !== id), ...surplusDevices],
   });
 }
 
