@@ -37,7 +37,7 @@ export const EMPTY_FIELD_MAPPING: FieldMapping = {
 };
 
 /** A field is undefined when it is not mapped or the payload has no usable value at its path. */
-export interface MappedFields {
+interface MappedFields {
   title: string | undefined;
   text: string | undefined;
   severity: Severity | undefined;

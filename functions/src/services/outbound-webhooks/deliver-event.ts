@@ -17,7 +17,7 @@ const RETRY_DELAYS_MS = [5 * SECOND_MS, MINUTE_MS, 5 * MINUTE_MS, 30 * MINUTE_MS
 const RETRIED_OUTCOMES: WebhookResult['outcome'][] = ['http_error', 'timeout', 'unreachable'];
 
 /** One task per event and webhook, so that a failing receiver causes no repeats at the others. */
-export const webhookDeliveryTaskType = defineTaskType(
+const webhookDeliveryTaskType = defineTaskType(
   'webhook_delivery',
   z.object({ teamId: z.string(), webhookId: z.string(), eventId: z.string(), body: z.string() }),
 );

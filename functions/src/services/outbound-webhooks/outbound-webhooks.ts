@@ -8,7 +8,7 @@ import { generateId } from '../../identifiers';
 import { generateSigningSecret } from './signature';
 
 const storedWebhookSchema = outboundWebhookSchema.extend({ secret: z.string() });
-export type StoredWebhook = z.infer<typeof storedWebhookSchema>;
+type StoredWebhook = z.infer<typeof storedWebhookSchema>;
 
 /** No client reads it: it holds the signing secret, and a URL can hold a token. */
 export const getOutboundWebhooksCollection = (teamId: string) =>

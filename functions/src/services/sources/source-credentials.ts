@@ -17,7 +17,7 @@ const sourceCredentialSchema = z.object({
   token: z.string(),
   fieldMapping: fieldMappingSchema.nullable(),
 });
-export type SourceCredential = z.infer<typeof sourceCredentialSchema>;
+type SourceCredential = z.infer<typeof sourceCredentialSchema>;
 
 export const sourceCredentialsCollection = defineCollection('sourceCredentials', sourceCredentialSchema);
 
