@@ -25,11 +25,13 @@ export function FigureRow({ title, value, detail, leading, share, tone, onPress 
       <>
         {leading}
         <Column gap="xs" isFlexible>
-          <Row justify="space-between" align="flex-start">
-            <Text variant="bodyStrong" numberOfLines={2} style={styles.title}>
-              {title}
-            </Text>
-            <Text variant="bodyStrong" isTabular style={styles.value}>
+          <Row gap="xs" justify="space-between" isWrapping>
+            <Column style={styles.title}>
+              <Text variant="bodyStrong" numberOfLines={2}>
+                {title}
+              </Text>
+            </Column>
+            <Text variant="bodyStrong" isTabular>
               {value}
             </Text>
           </Row>
@@ -49,6 +51,5 @@ export function FigureRow({ title, value, detail, leading, share, tone, onPress 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
-  title: { flex: 1 },
-  value: { flexShrink: 0 },
+  title: { maxWidth: '100%' },
 });

@@ -85,7 +85,7 @@ export const scenarios: Scenario[] = [
     name: 'hours-team-long-text',
     team: 'empty',
     prepare: addYearOfSessions,
-    run: showScreen('Hours', press('Everyone')),
+    run: showScreen('Hours', press('Everyone'), scrollDown),
   },
   { name: 'range-presets', run: showScreen('Hours', press('Period')) },
   { name: 'range-custom', run: showScreen('Hours', press('Period'), press('Choose dates')) },
