@@ -12,8 +12,8 @@ async function runAdminCommand(args: string[]): Promise<string> {
   if (!process.env.GOOGLE_CLOUD_PROJECT) throw new Error('set GOOGLE_CLOUD_PROJECT to the id of the Firebase project');
   if (existsSync(ENV_FILE)) process.loadEnvFile(ENV_FILE);
   // The deployed scheduler sends the invitation, so the command needs no gateway and no secret.
-  const { API_URL, INBOUND_MAIL_DOMAIN } = process.env;
-  return runAction(createProductionContext({ API_URL, INBOUND_MAIL_DOMAIN }, console));
+  const environment = { API_URL: process.env.API_URL, INBOUND_MAIL_DOMAIN: process.env.INBOUND_MAIL_DOMAIN };
+  return runAction(createProductionContext(environment, console));
 }
 
 runAdminCommand(process.argv.slice(2)).then(console.log, (error: Error) => {
