@@ -134,6 +134,20 @@ describe("the team's hours", () => {
     });
   });
 
+  test("equal each member's own total, with sessions across both bounds, a running one and a shift", async () => {
+    const team = await createReportTeam(server);
+    await team.addShift(team.ana, '03-23 08:00', '03-23 16:00');
+    await team.recordSession(team.ben, '03-22 08:00', '03-25 08:00');
+    await team.setDutyAt(team.mara, '03-23 22:00', true);
+    team.setClock('03-26 00:00');
+
+    const { members } = await server.call(team.ana, getTeamHoursEndpoint, { query: createRange('03-23') });
+
+    const ownHours = await Promise.all(team.members.map((member) => team.getHours(member, '03-23')));
+    expect(members).toMatchObject(ownHours.map(({ total }) => total));
+    expect(members.map(({ unionMinutes }) => unionMinutes)).toEqual([480, 1440, 120]);
+  });
+
   test('list a removed member only with time in the range', async () => {
     const team = await createReportTeam(server);
     await team.recordSession(team.ben, '03-22 10:00', '03-22 10:30');

@@ -1,8 +1,9 @@
 import type { MemberHours } from '@/domain/api/report-endpoints';
 import { membersCollection } from '@/domain/collections';
-import { calculateDailyHours, sumMinutes, sumMinutesByUnit } from '@/domain/hours';
+import type { DutySession } from '@/domain/duty-session';
+import { calculateDailyHours, type DayHours, sumMinutes, sumMinutesByUnit } from '@/domain/hours';
 import type { Member } from '@/domain/member';
-import { truncateShift } from '@/domain/shift';
+import { type Shift, truncateShift } from '@/domain/shift';
 import type { Reader } from '../../db/database';
 import { ApiError, createNotFoundError } from '../../http/api-error';
 import { getSessionPeriods, listMemberSessions } from './member-sessions';
@@ -21,18 +22,24 @@ export async function getReportedMember(reader: Reader, caller: Member, userId: 
 }
 
 /** Sessions and shifts both count up to `now`, so that the three totals are comparable. */
-export async function getMemberHours(
-  { db, zone, range, period, now }: ReportScope,
+export function calculateMemberDays(
+  { zone, range, now }: ReportScope,
   member: Member,
-): Promise<MemberHours> {
-  const [sessions, shifts] = await Promise.all([
-    listMemberSessions(db, member, period),
-    listMemberShifts(db, member, period),
-  ]);
-  const days = calculateDailyHours(zone, range, {
+  sessions: readonly DutySession[],
+  shifts: readonly Shift[],
+): DayHours[] {
+  return calculateDailyHours(zone, range, {
     sessions: getSessionPeriods(member, sessions, now),
     shifts: shifts.filter(({ tier }) => tier === 'primary').flatMap((shift) => truncateShift(shift, now)),
   });
+}
+
+export async function getMemberHours(scope: ReportScope, member: Member): Promise<MemberHours> {
+  const [sessions, shifts] = await Promise.all([
+    listMemberSessions(scope.db, member, scope.period),
+    listMemberShifts(scope.db, member, scope.period),
+  ]);
+  const days = calculateMemberDays(scope, member, sessions, shifts);
   return {
     total: sumMinutes(days),
     days,

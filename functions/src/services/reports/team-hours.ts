@@ -1,39 +1,61 @@
 import { stringify } from 'csv-stringify/sync';
-import pLimit from 'p-limit';
-import type { MemberHours, TeamHours } from '@/domain/api/report-endpoints';
+import type { TeamHours } from '@/domain/api/report-endpoints';
 import { membersCollection } from '@/domain/collections';
-import { sumMinutes } from '@/domain/hours';
+import { type DutySession, getDutySessionsCollection } from '@/domain/duty-session';
+import { type DayHours, sumMinutes } from '@/domain/hours';
 import type { Member } from '@/domain/member';
-import { getMemberHours } from './member-hours';
-import type { ReportScope } from './report-scope';
+import { listShifts } from '../duty/shift-documents';
+import { calculateMemberDays } from './member-hours';
+import { createRangeTooLargeError, type ReportScope } from './report-scope';
 
-const MAX_CONCURRENT_MEMBER_COUNT = 8;
+const MAX_TEAM_SESSION_COUNT = 20_000;
 const CSV_OPTIONS = { escape_formulas: true, record_delimiter: 'windows', quoted_match: /[\r\n]/ } as const;
 const CSV_HEADER = ['Member', 'Email', 'Date', 'Time zone', 'Duty minutes', 'Scheduled minutes', 'Combined minutes'];
 
-/** Maps each member's hours, by name and removed members included. Only the results of `mapHours` stay in memory. */
-async function mapTeamHours<Result>(
-  scope: ReportScope,
-  mapHours: (member: Member, hours: MemberHours) => Result,
-): Promise<Result[]> {
-  const members = await scope.db.query(membersCollection, (query) => query.where('teamId', '==', scope.teamId));
-  members.sort((first, second) => first.displayName.localeCompare(second.displayName));
-  return pLimit(MAX_CONCURRENT_MEMBER_COUNT).map(members, async (member) =>
-    mapHours(member, await getMemberHours(scope, member)),
+/** Running sessions are left out: they count from each member's `onDutySince`. */
+async function listClosedSessions({ db, teamId, period }: ReportScope): Promise<DutySession[]> {
+  const sessions = await db.query(getDutySessionsCollection(teamId), (query) =>
+    query
+      .where('end', '>', period.start)
+      .where('start', '<', period.end)
+      .orderBy('end')
+      .orderBy('start')
+      .limit(MAX_TEAM_SESSION_COUNT + 1),
   );
+  if (sessions.length > MAX_TEAM_SESSION_COUNT) throw createRangeTooLargeError(MAX_TEAM_SESSION_COUNT, 'duty sessions');
+  return sessions;
+}
+
+/** Maps each member's days, by name and removed members included. Only the results of `mapDays` stay in memory. */
+async function mapTeamDays<Result>(
+  scope: ReportScope,
+  mapDays: (member: Member, days: DayHours[]) => Result,
+): Promise<Result[]> {
+  const [members, sessions, shifts] = await Promise.all([
+    scope.db.query(membersCollection, (query) => query.where('teamId', '==', scope.teamId)),
+    listClosedSessions(scope),
+    listShifts(scope.db, scope.teamId, scope.period),
+  ]);
+  members.sort((first, second) => first.displayName.localeCompare(second.displayName));
+  return members.map((member) => {
+    const belongsToMember = ({ userId }: { userId: string }) => userId === member.id;
+    const days = calculateMemberDays(scope, member, sessions.filter(belongsToMember), shifts.filter(belongsToMember));
+    return mapDays(member, days);
+  });
 }
 
 export async function getTeamHours(scope: ReportScope): Promise<TeamHours> {
-  const entries = await mapTeamHours(scope, ({ id, isActive }, { total }) =>
-    isActive || total.unionMinutes > 0 ? [{ userId: id, ...total }] : [],
-  );
+  const entries = await mapTeamDays(scope, ({ id, isActive }, days) => {
+    const total = sumMinutes(days);
+    return isActive || total.unionMinutes > 0 ? [{ userId: id, ...total }] : [];
+  });
   const members = entries.flat();
   return { total: sumMinutes(members), members };
 }
 
 /** Days without time have no row. The byte order mark makes Excel read the names as UTF-8. */
 export async function exportTeamHours(scope: ReportScope): Promise<string> {
-  const memberChunks = await mapTeamHours(scope, ({ displayName, email }, { days }) => {
+  const memberChunks = await mapTeamDays(scope, ({ displayName, email }, days) => {
     const rows = days
       .filter(({ unionMinutes }) => unionMinutes > 0)
       .map(({ date, sessionMinutes, scheduledMinutes, unionMinutes }) => [
