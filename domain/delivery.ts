@@ -38,7 +38,8 @@ export const deliverySchema = z.object({
   alertId: z.string(),
   userId: z.string(),
   channel: channelSchema,
-  deviceId: z.string().nullable(),
+  /** See `getDeviceTag`. Null for a text or a call. */
+  deviceTag: z.string().nullable(),
   reason: deliveryReasonSchema,
   /** `sent` means that the gateway accepted it. `cancelled` means that the alert was handled before a retry. */
   status: z.enum(['pending', 'sent', 'failed', 'summarized', 'cancelled']),

@@ -17,3 +17,8 @@ export const deviceSchema = z.object({
   registeredAt: dateTimeSchema,
 });
 export type Device = z.infer<typeof deviceSchema>;
+
+/** Tells a member's devices apart in data that the team reads. The whole id would let a teammate take the device over. */
+export function getDeviceTag(device: Pick<Device, 'id'> | null): string | null {
+  return device && device.id.slice(-8);
+}

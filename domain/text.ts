@@ -1,9 +1,14 @@
 const ELLIPSIS = '…';
 const LONE_SURROGATE = /\p{Surrogate}/gu;
 
+/** Firestore refuses half of a surrogate pair, which a sender produces by cutting text through an emoji. */
+export function replaceLoneSurrogates(text: string): string {
+  return text.replace(LONE_SURROGATE, '\uFFFD');
+}
+
 /** Returns valid Unicode of at most `maxLength` code points, which ends in an ellipsis if it was cut. */
 export function truncateText(text: string, maxLength: number): string {
-  const characters = Array.from(text.slice(0, 2 * maxLength + 1).replace(LONE_SURROGATE, '\uFFFD'));
+  const characters = Array.from(replaceLoneSurrogates(text.slice(0, 2 * maxLength + 1)));
   return characters.length <= maxLength ? characters.join('') : characters.slice(0, maxLength - 1).join('') + ELLIPSIS;
 }
 

@@ -36,6 +36,14 @@ describe('POST /alerts', () => {
     expect(alert).toMatchObject({ origin: 'app', createdBy: driver.ben.userId });
   });
 
+  test('accepts a title that was cut through an emoji', async () => {
+    const driver = await PipelineDriver.create(server);
+
+    const params = await driver.arrangeAlert({ title: 'Fire 🔥'.slice(0, -1) });
+
+    expect(await driver.getAlert(params)).toMatchObject({ title: 'Fire \uFFFD' });
+  });
+
   test('keeps params whose keys Firestore would refuse', async () => {
     const driver = await PipelineDriver.create(server);
 

@@ -90,3 +90,13 @@ test('delivers an assignment during a burst', async () => {
 
   expect(driver.takeSends()).toEqual(['push Ana']);
 });
+
+test('notifies other members when the summary cannot be delivered', async () => {
+  const { driver } = await arrangeBurst();
+  server.respondToSend = ({ userId }) =>
+    userId === driver.ana.userId ? { status: 'failed', failure: 'invalid_recipient' } : { status: 'sent' };
+
+  await server.advanceTime(MINUTE_MS);
+
+  expect(driver.takeSends()).toEqual(['push Ana', 'push Ben', 'push Mara', 'sms Ana', 'voice Ana']);
+});

@@ -33,6 +33,14 @@ test('records one delivery per recipient and channel, with its result', async ()
   ]);
 });
 
+test("does not reveal a device's id to the team", async () => {
+  const driver = await PipelineDriver.create(server);
+
+  const params = await driver.arrangeAlert();
+
+  expect(JSON.stringify(await driver.getDeliveries(params))).not.toContain(driver.ana.deviceId);
+});
+
 test('retries only the delivery that failed temporarily', async () => {
   const driver = await PipelineDriver.create(server, { onDutyCount: 2 });
   failSends('gateway_timeout', ({ userId }) => userId === driver.ben.userId);

@@ -1,5 +1,9 @@
+import { FieldValue, type WriteBatch } from 'firebase-admin/firestore';
 import { acknowledgeAlertEndpoint, listAlertsEndpoint } from '@/domain/api/alert-endpoints';
+import { removeDeviceEndpoint } from '@/domain/api/device-endpoints';
+import { getAlertsCollection } from '@/domain/collections';
 import { MINUTE_MS } from '@/domain/primitives';
+import { Database } from '@/functions/src/db/database';
 import { PipelineDriver } from '../support/pipeline-driver';
 import { setUpTestServer } from '../support/set-up-test-server';
 
@@ -62,4 +66,44 @@ test('a raise to a severity that escalates starts the escalation', async () => {
   await server.advanceTime(MINUTE_MS);
 
   expect(driver.takeSends()).toEqual(['sms Ana']);
+});
+
+test('a higher severity goes to the member on duty when the owner is unreachable', async () => {
+  const driver = await PipelineDriver.create(server, { plan: 'free' });
+  const params = await arrangeAlert(driver, { severity: 'info' });
+  await server.call(driver.ben, acknowledgeAlertEndpoint, { params });
+  await server.call(driver.ben, removeDeviceEndpoint, { params: { deviceId: driver.ben.deviceId } });
+
+  await server.postWebhook(driver.team, { ...event, severity: 'critical' });
+
+  expect(driver.takeSends()).toEqual(['push Ana']);
+});
+
+test('a raise to critical repeats again after the escalation had ended', async () => {
+  const driver = await PipelineDriver.create(server);
+  await driver.setPolicy([{ targetMinutes: 5 }]);
+  await arrangeAlert(driver, { severity: 'major' });
+  await server.advanceTime(60 * MINUTE_MS);
+  await arrangeAlert(driver, { severity: 'critical' });
+
+  await server.advanceTime(MINUTE_MS);
+
+  expect(driver.takeSends()).toEqual(['push Ana']);
+});
+
+test('an acknowledgement succeeds although a repeat lands before each of its optimistic commits', async () => {
+  const driver = await PipelineDriver.create(server);
+  const params = await arrangeAlert(driver, {});
+  const { db } = server.context;
+  const alertReference = db.getReference(getAlertsCollection(driver.team.teamId), params.alertId);
+  server.context.db = new (class extends Database {
+    override async commit(batch: WriteBatch): Promise<void> {
+      await alertReference.update({ occurrenceCount: FieldValue.increment(1) });
+      await super.commit(batch);
+    }
+  })(db.firestore);
+
+  const alert = await server.call(driver.ben, acknowledgeAlertEndpoint, { params });
+
+  expect(alert.status).toBe('acknowledged');
 });

@@ -25,7 +25,14 @@ test('two overlapping runs escalate an overdue alert once', async () => {
 });
 
 test('keeps a task that fails, and postpones it', async () => {
-  const task = { id: 'broken', type: 'escalation', dueAt: server.clock.now(), payload: {}, attemptCount: 3 };
+  const task = {
+    id: 'broken',
+    type: 'escalation',
+    dueAt: server.clock.now(),
+    payload: {},
+    attemptCount: 0,
+    failureCount: 3,
+  };
   await runTransaction(server.context, (transaction) => transaction.create(tasksCollection, task));
 
   await server.runDueTasks();
@@ -62,6 +69,20 @@ describe('GET /health', () => {
     const response = await server.request(null, getHealthEndpoint);
 
     expect(response).toMatchObject({ status: 503, body: { overdueDeliveryCount: 1 } });
+  });
+
+  test('reports a task that keeps failing', async () => {
+    const task = { id: 'broken', type: 'escalation', dueAt: server.clock.now(), payload: {} };
+    await runTransaction(server.context, (transaction) =>
+      transaction.create(tasksCollection, { ...task, attemptCount: 0, failureCount: 0 }),
+    );
+    await server.advanceTime(MINUTE_MS);
+    server.takeErrorLogs();
+    await recordSchedulerRun(server.context);
+
+    const response = await server.request(null, getHealthEndpoint);
+
+    expect(response).toMatchObject({ status: 503, body: { failingTaskCount: 1 } });
   });
 
   test('reports an unconfigured channel', async () => {

@@ -53,6 +53,13 @@ const TEAM_DOCUMENTS = [
 const OWNED_DOCUMENTS = ['devices/phone', 'teams/plant/dutySessions/monday'];
 const SECRET_DOCUMENTS = [
   'sourceCredentials/hash',
+  'sourceActivity/plc',
+  'teams/plant/outboundWebhooks/tickets',
+  'teams/plant/media/photo',
+  'teams/plant/members/responder/dutyCorrections/monday',
+  'calendarFeeds/hash',
+  'oneTimeCodes/hash',
+  'passkeys/credential',
   'apiKeys/hash',
   'emailClaims/hash',
   'receipts/hash',

@@ -47,7 +47,7 @@ export async function startEmulators(
   for (const input of [emulators.child.stdout, emulators.child.stderr].filter((stream) => stream !== null)) {
     createInterface({ input }).on('line', (line) => {
       if (!isReady) startupLines.push(line);
-      else if (settings.isInteractive && !lifecycle.signal.aborted && NOTEWORTHY_LINE.test(line)) console.log(line);
+      else if (!lifecycle.signal.aborted && NOTEWORTHY_LINE.test(line)) console.log(line);
       isReady ||= READY_LINE.test(line);
     });
   }

@@ -7,7 +7,7 @@ export interface StackSettings {
   publicAddress: string;
   /** Holds the emulators' data and the media files between runs. Null keeps nothing. */
   dataDirectory: string | null;
-  /** Rebuilds the functions after each source change, and prints their logs. */
+  /** Rebuilds the functions after each source change. */
   isInteractive: boolean;
   /** The module whose exports the Functions emulator serves, if not dev/functions/index.ts. */
   functionsEntryPath?: string;

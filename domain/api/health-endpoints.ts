@@ -3,11 +3,12 @@ import { dateTimeSchema } from '../primitives';
 import { defineEndpoint } from './endpoint';
 
 export const healthSchema = z.object({
-  /** `failing`, with HTTP status 503: the scheduler is stalled or work is overdue. `degraded`: a channel is missing. */
+  /** `failing`, with HTTP status 503: the scheduler is stalled or work is not done. `degraded`: a channel is missing. */
   status: z.enum(['ok', 'degraded', 'failing']),
   scheduler: z.object({ isStalled: z.boolean(), lastRunAt: dateTimeSchema.nullable() }),
   overdueDeliveryCount: z.int(),
   overdueTaskCount: z.int(),
+  failingTaskCount: z.int(),
   unconfiguredChannels: z.array(z.string()),
 });
 export type Health = z.infer<typeof healthSchema>;

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { closeAlertEndpoint, createTestAlertEndpoint } from '@/domain/api/alert-endpoints';
 import { getDeliveriesCollection } from '@/domain/collections';
 import type { DeliveryFailure } from '@/domain/delivery';
+import { getDeviceTag } from '@/domain/device';
 import { SECOND_MS } from '@/domain/primitives';
 import { useThisPhone } from '@/hooks/phone/useThisPhone';
 import { useSession } from '@/hooks/session/useSession';
@@ -58,7 +59,7 @@ export function useTestAlert() {
   function getResult(): TestAlertResult | null {
     if (!alertId) return null;
     if (arrivedAlertIds.includes(alertId)) return { status: 'arrived' };
-    const delivery = deliveries?.find(({ deviceId }) => deviceId === device?.id);
+    const delivery = deliveries?.find(({ deviceTag }) => device && deviceTag === getDeviceTag(device));
     if (delivery?.status === 'failed' && delivery.failure) return { status: 'failed', failure: delivery.failure };
     if (deliveries && !delivery) return { status: 'failed', failure: device ? 'notifications_denied' : 'no_device' };
     return { status: timedOutAlertId === alertId ? 'timedOut' : 'waiting' };

@@ -1,4 +1,11 @@
-import type { DocumentReference, DocumentSnapshot, Firestore, Query, WriteBatch } from 'firebase-admin/firestore';
+import type {
+  DocumentReference,
+  DocumentSnapshot,
+  Firestore,
+  Precondition,
+  Query,
+  WriteBatch,
+} from 'firebase-admin/firestore';
 import type { Collection } from '@/domain/collections';
 import { SECOND_MS } from '@/domain/primitives';
 
@@ -7,6 +14,14 @@ const OPERATION_TIMEOUT_MS = 15 * SECOND_MS;
 
 export interface StoredDocument {
   id: string;
+}
+
+/** What a write batch and a locking transaction have in common. */
+export interface Writer {
+  create(reference: DocumentReference, fields: object): unknown;
+  set(reference: DocumentReference, fields: object): unknown;
+  update(reference: DocumentReference, fields: object, precondition?: Precondition): unknown;
+  delete(reference: DocumentReference, precondition?: Precondition): unknown;
 }
 
 export type QueryBuilder = (query: Query) => Query;
@@ -71,9 +86,24 @@ export class Database extends Reader {
     return snapshot.docs;
   }
 
-  /** Every write of the server passes through here. Call `runTransaction` instead. */
+  /** Call `runTransaction` instead. */
   async commit(batch: WriteBatch): Promise<void> {
     await this.applyTimeout(batch.commit());
+  }
+
+  /** Locks the documents, runs `addWrites`, and commits what it added. Call `runTransaction` instead. */
+  commitWithLocks<Result>(
+    references: DocumentReference[],
+    addWrites: (writer: Writer) => Promise<Result>,
+  ): Promise<Result> {
+    const operation = this.firestore.runTransaction(
+      async (writer) => {
+        await writer.getAll(...references);
+        return addWrites(writer);
+      },
+      { maxAttempts: 1 },
+    );
+    return this.applyTimeout(operation);
   }
 
   createQuery(collection: Collection<StoredDocument>, buildQuery: QueryBuilder = (query) => query): Query {

@@ -1,14 +1,7 @@
-import type {
-  DocumentReference,
-  DocumentSnapshot,
-  FieldValue,
-  Firestore,
-  Timestamp,
-  WriteBatch,
-} from 'firebase-admin/firestore';
+import type { DocumentReference, DocumentSnapshot, FieldValue, Firestore, Timestamp } from 'firebase-admin/firestore';
 import type { Collection } from '@/domain/collections';
 import type { ServerContext } from '../context';
-import { type Database, type QueryBuilder, Reader, type StoredDocument } from './database';
+import { type Database, type QueryBuilder, Reader, type StoredDocument, type Writer } from './database';
 
 export type AfterCommitEffect = (context: ServerContext) => Promise<unknown>;
 
@@ -101,18 +94,24 @@ export class Transaction extends Reader {
   async commit(): Promise<void> {
     if (this.writes.size === 0) return;
     const batch = this.firestore.batch();
-    for (const write of this.writes.values()) this.addToBatch(batch, write);
+    this.addWritesTo(batch);
     await this.db.commit(batch);
   }
 
-  private addToBatch(batch: WriteBatch, { reference, kind, fields, isConditional }: Write): void {
-    const read = isConditional ? this.reads.get(reference.path) : undefined;
-    const precondition = read?.updateTime && { lastUpdateTime: read.updateTime };
-    if (kind === 'delete') batch.delete(reference, precondition);
-    else if (kind === 'create' || (kind === 'set' && read && !precondition)) batch.create(reference, fields);
-    else if (precondition) batch.update(reference, fields, precondition);
-    else if (kind === 'set') batch.set(reference, fields);
-    else batch.update(reference, fields);
+  getWrittenReferences(): DocumentReference[] {
+    return [...this.writes.values()].map(({ reference }) => reference);
+  }
+
+  addWritesTo(writer: Writer): void {
+    for (const { reference, kind, fields, isConditional } of this.writes.values()) {
+      const read = isConditional ? this.reads.get(reference.path) : undefined;
+      const precondition = read?.updateTime && { lastUpdateTime: read.updateTime };
+      if (kind === 'delete') writer.delete(reference, precondition);
+      else if (kind === 'create' || (kind === 'set' && read && !precondition)) writer.create(reference, fields);
+      else if (precondition) writer.update(reference, fields, precondition);
+      else if (kind === 'set') writer.set(reference, fields);
+      else writer.update(reference, fields);
+    }
   }
 
   /** Keeps the first version that the attempt saw, since decisions may already rest on it. */

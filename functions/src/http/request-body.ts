@@ -1,5 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import type { Request } from 'express';
+import { replaceLoneSurrogates } from '@/domain/text';
 import { ApiError } from './api-error';
 
 const MAX_JSON_BODY_BYTES = 1024 * 1024;
@@ -21,7 +22,9 @@ export async function readBody(request: Request & { rawBody?: Buffer }, maxBytes
 export async function readJsonBody(request: Request): Promise<unknown> {
   const text = new TextDecoder().decode(await readBody(request, MAX_JSON_BODY_BYTES));
   try {
-    return JSON.parse(text.trim() || '{}');
+    return JSON.parse(text.trim() || '{}', (_key, value: unknown) =>
+      typeof value === 'string' ? replaceLoneSurrogates(value) : value,
+    );
   } catch {
     throw new ApiError(400, 'invalid_json', 'The request body is not valid JSON');
   }

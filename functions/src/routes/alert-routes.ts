@@ -14,6 +14,7 @@ import {
 } from '@/domain/api/alert-endpoints';
 import { getAlertsCollection, teamsCollection } from '@/domain/collections';
 import type { Member } from '@/domain/member';
+import { replaceLoneSurrogates } from '@/domain/text';
 import type { Transaction } from '../db/transaction';
 import { ApiError, createFieldError } from '../http/api-error';
 import { implementRoute } from '../http/route';
@@ -46,7 +47,10 @@ export const alertRoutes = [
         origin: caller.credential === 'api_key' ? 'api' : 'app',
         lat: body.lat ?? null,
         lon: body.lon ?? null,
-        params: Object.entries(body.params).map(([key, value]) => ({ key, value: String(value) })),
+        params: Object.entries(body.params).map(([key, value]) => ({
+          key: replaceLoneSurrogates(key),
+          value: String(value),
+        })),
       },
       toMemberActor(caller),
     );

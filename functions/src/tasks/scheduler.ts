@@ -1,37 +1,37 @@
 import { addMilliseconds } from 'date-fns/addMilliseconds';
-import pLimit, { type LimitFunction } from 'p-limit';
+import pLimit from 'p-limit';
 import { SECOND_MS } from '@/domain/primitives';
 import type { ServerContext } from '../context';
+import { runEffects } from '../db/run-transaction';
 import { describeError } from '../describe-error';
-import { runTask } from './run-task';
+import { claimTask } from './run-task';
 import { recordSchedulerRun } from './scheduler-status';
 import { type Task, tasksCollection } from './task';
 
 /** Longer than the minute between two runs, so that one run is always listening. */
 export const SCHEDULER_WINDOW_MS = 75 * SECOND_MS;
-/** Per task type, so that tasks which wait for a slow outside service cannot delay escalations. */
+/** Limits reads and commits only, so that tasks which wait for a slow gateway cannot delay the others. */
 const MAX_CONCURRENT_TASK_COUNT = 64;
 /** Bounds memory. The listener receives later tasks as earlier ones are deleted. */
 const MAX_LOADED_TASK_COUNT = 5000;
 
 /** Listens for `windowMs` to the tasks that are due within that window, and runs each at its due time. */
 export async function runScheduler(context: ServerContext, windowMs = SCHEDULER_WINDOW_MS): Promise<void> {
-  const limitByType = new Map<string, LimitFunction>();
+  const limitConcurrency = pLimit(MAX_CONCURRENT_TASK_COUNT);
   const timers = new Map<string, NodeJS.Timeout>();
   const runs = new Set<Promise<void>>();
   let isListening = true;
 
   function runWhenDue(task: Task): void {
-    const { id: taskId, type, dueAt } = task;
+    const { id: taskId, dueAt } = task;
     // A timer can fire a millisecond early, so the clock is checked again when it does.
     const delayMs = dueAt.getTime() - context.clock.now().getTime();
     if (delayMs > 0) {
       timers.set(taskId, setTimeout(runWhenDue, delayMs, task));
       return;
     }
-    const limitConcurrency = limitByType.get(type) ?? pLimit(MAX_CONCURRENT_TASK_COUNT);
-    limitByType.set(type, limitConcurrency);
-    const run = limitConcurrency(() => (isListening ? runTask(context, taskId) : undefined))
+    const run = limitConcurrency(() => (isListening ? claimTask(context, taskId) : []))
+      .then((effects) => runEffects(context, effects))
       .catch((error) => context.logger.error('task left for the next run', { taskId, ...describeError(error) }))
       .finally(() => runs.delete(run));
     runs.add(run);

@@ -6,7 +6,7 @@ import { suppressionEndTaskHandler } from '../services/alerts/suppression';
 import { dutyTaskHandlers } from '../services/duty/duty-task-handlers';
 import { mailTaskHandler, messageTaskHandler } from '../services/notifications/notices';
 import { roundTaskHandler } from '../services/notifications/round-task';
-import { summaryTaskHandler } from '../services/notifications/summary-task';
+import { summaryDeliveryTaskHandler, summaryTaskHandler } from '../services/notifications/summary-task';
 import { sourceTaskHandlers } from '../services/sources/source-task-handlers';
 import { erasureTaskHandler } from '../services/teams/erase-profile';
 import type { TaskHandler } from './task';
@@ -19,6 +19,7 @@ export const taskHandlers: TaskHandler[] = [
   suppressionEndTaskHandler,
   roundTaskHandler,
   summaryTaskHandler,
+  summaryDeliveryTaskHandler,
   messageTaskHandler,
   mailTaskHandler,
   sendCodeTaskHandler,

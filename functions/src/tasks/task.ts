@@ -9,8 +9,10 @@ const taskSchema = z.object({
   type: z.string(),
   dueAt: dateTimeSchema,
   payload: z.unknown(),
-  /** Attempts that failed or were handed to an outside service. */
+  /** How often a retried task has called its outside service. */
   attemptCount: z.int(),
+  /** How often the handler has thrown. */
+  failureCount: z.int(),
 });
 export type Task = z.infer<typeof taskSchema>;
 
@@ -36,7 +38,14 @@ export function scheduleTask<Payload>(
   type: TaskType<Payload>,
   { key, dueAt, payload }: { key: string; dueAt: Date; payload: NoInfer<Payload> },
 ): void {
-  transaction.set(tasksCollection, { id: getTaskId(type, key), type: type.name, dueAt, payload, attemptCount: 0 });
+  transaction.set(tasksCollection, {
+    id: getTaskId(type, key),
+    type: type.name,
+    dueAt,
+    payload,
+    attemptCount: 0,
+    failureCount: 0,
+  });
 }
 
 export function cancelTask(transaction: Transaction, type: TaskType<unknown>, key: string): void {

@@ -26,7 +26,6 @@ async function notifyOfRaisedSeverity(transaction: Transaction, team: Team, aler
   const isStartingEscalation =
     alert.status === 'open' &&
     alert.nextEscalationAt === null &&
-    !alert.isEscalationExhausted &&
     team.escalationPolicy.severities.includes(alert.severity);
   const notifiedAlert = isStartingEscalation ? scheduleEscalation(transaction, alert) : alert;
   return notifyCurrentLevel(transaction, team, notifiedAlert, { reason });
@@ -55,6 +54,7 @@ export async function recordOccurrence(
     occurrenceCount: alert.occurrenceCount + 1,
     // Whoever opened the alert saw its lower severity, so the critical repeat applies to them again.
     viewedUserIds: [],
+    isEscalationExhausted: false,
   });
   if (!raisedAlert.suppressedUntil) await notifyOfRaisedSeverity(transaction, team, raisedAlert);
   publishAlertEvent(transaction, team, raisedAlert, 'severity_raised');

@@ -3,6 +3,7 @@ import { getAlertsCollection } from '@/domain/collections';
 import type { Member } from '@/domain/member';
 import type { Transaction } from '../../db/transaction';
 import { ApiError, createFieldError, createNotFoundError } from '../../http/api-error';
+import { getAttachedMediaCollection } from './attached-media';
 import { getMediaCollection } from './media-collection';
 
 const MAX_ATTACHMENT_COUNT = 5;
@@ -29,5 +30,6 @@ export async function attachPhoto(
 
   const attachments = [...alert.attachments, { ...media, alertId }];
   transaction.update(alertsCollection, alertId, { attachments });
+  transaction.set(getAttachedMediaCollection(member.teamId), { id: mediaId });
   return { ...alert, attachments };
 }

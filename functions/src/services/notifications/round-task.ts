@@ -1,7 +1,7 @@
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { getAlertsCollection, getDeliveriesCollection, teamsCollection } from '@/domain/collections';
 import type { Delivery } from '@/domain/delivery';
-import type { Device } from '@/domain/device';
+import { type Device, getDeviceTag } from '@/domain/device';
 import type { Member } from '@/domain/member';
 import type { Team } from '@/domain/team';
 import { LEASE_MS } from '../../tasks/retried-task';
@@ -21,7 +21,7 @@ function planRetry(delivery: Delivery, team: Team, members: Member[], devices: D
   if (resolution.status === 'unreachable') {
     return { delivery: { ...delivery, status: 'failed', failure: resolution.failure } };
   }
-  const destination = resolution.destinations.find(({ device }) => (device?.id ?? null) === delivery.deviceId);
+  const destination = resolution.destinations.find(({ device }) => getDeviceTag(device) === delivery.deviceTag);
   return destination
     ? { delivery, destination }
     : { delivery: { ...delivery, status: 'failed', failure: 'no_device' } };

@@ -17,7 +17,7 @@ import type { Destination } from './targets';
 import { widenRound } from './widen-round';
 
 /** Short, because other channels and members are tried only after the last of them. */
-const RETRY_DELAYS_MS = [2 * SECOND_MS, 8 * SECOND_MS, 20 * SECOND_MS];
+export const RETRY_DELAYS_MS = [2 * SECOND_MS, 8 * SECOND_MS, 20 * SECOND_MS];
 
 /** A delivery without a destination already has its final status. */
 export interface PlannedDelivery {

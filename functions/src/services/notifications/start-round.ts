@@ -3,7 +3,7 @@ import { addMilliseconds } from 'date-fns/addMilliseconds';
 import type { Alert } from '@/domain/alert';
 import { getDeliveriesCollection, teamsCollection } from '@/domain/collections';
 import type { Delivery, DeliveryReason } from '@/domain/delivery';
-import type { Device } from '@/domain/device';
+import { type Device, getDeviceTag } from '@/domain/device';
 import type { Team } from '@/domain/team';
 import type { Transaction } from '../../db/transaction';
 import { LEASE_MS } from '../../tasks/retried-task';
@@ -35,11 +35,11 @@ async function planDeliveries(
   target: Target,
 ): Promise<PlannedDelivery[]> {
   const createDelivery = (fields: Pick<Delivery, 'status'> & Partial<Delivery>): Delivery => ({
-    id: [reason, sequence, getTargetKey(target), fields.deviceId].filter(Boolean).join('_'),
+    id: [reason, sequence, getTargetKey(target), fields.deviceTag].filter(Boolean).join('_'),
     alertId: alert.id,
     userId: target.member.id,
     channel: target.channel,
-    deviceId: null,
+    deviceTag: null,
     reason,
     failure: null,
     attemptCount: 0,
@@ -60,7 +60,7 @@ async function planDeliveries(
     return [{ delivery: createDelivery({ status: 'summarized' }) }];
   }
   return resolution.destinations.map((destination) => ({
-    delivery: createDelivery({ status: 'pending', deviceId: destination.device?.id ?? null }),
+    delivery: createDelivery({ status: 'pending', deviceTag: getDeviceTag(destination.device) }),
     destination,
   }));
 }

@@ -33,7 +33,10 @@ async function markUndeliverable(transaction: Transaction, alert: Alert): Promis
  * Follows a round that reached nobody with one to its members' other channels and to further members. If that round
  * fails too it widens again, until every channel of the whole team has been tried.
  */
-export async function widenRound(transaction: Transaction, round: Round): Promise<void> {
+export async function widenRound(
+  transaction: Transaction,
+  round: Omit<Round, 'pendingDeliveryIds' | 'hasReachedRecipient'>,
+): Promise<void> {
   const { teamId, reason, triedTargets } = round;
   // The recipient of a repeat has had the alert before, and its escalation continues.
   if (reason === 'repeat') return;
@@ -45,7 +48,8 @@ export async function widenRound(transaction: Transaction, round: Round): Promis
   ]);
   if (alert.testUserId || !isNotificationRelevant(alert, reason)) return;
 
-  const isAddingMembers = isSeekingResponder(alert, reason);
+  // The owner of an acknowledged alert took it at its lower severity, so somebody else has to hear of the raise.
+  const isAddingMembers = isSeekingResponder(alert, reason) || reason === 'severity_raised';
   const addedMembers = isAddingMembers ? await selectWiderRecipients(transaction, alert, triedUserIds) : [];
   const { channels } = getEscalationLevel(alert.escalationLevels, alert.escalationLevel);
   const targets = [
