@@ -54,8 +54,8 @@ test('lets a rotation continue without the member from its next handoff', async 
   expect(await removeBenAt('03-31 12:00')).toEqual(['03-31 12:00 – 04-05 08:00']);
   expect(await team.describeShifts('03-30 00:00', '04-13 00:00')).toEqual([
     'Ben 03-29 08:00 – 03-31 12:00',
-    'Ana 04-05 08:00 – 04-12 08:00',
-    'Mara 04-12 08:00 – 04-19 08:00',
+    'Mara 04-05 08:00 – 04-12 08:00',
+    'Ana 04-12 08:00 – 04-19 08:00',
   ]);
 });
 
@@ -65,6 +65,18 @@ test("leaves a teammate's running rotation shift as it is", async () => {
   await removeBenAt('04-06 12:00');
 
   expect(await team.describeShifts('04-06 00:00', '04-12 00:00')).toEqual(['Mara 04-05 08:00 – 04-12 08:00']);
+});
+
+test('keeps the member who was next, so that nobody has two turns in a row', async () => {
+  await team.addRotation();
+
+  await removeBenAt('04-06 12:00');
+
+  expect(await team.describeShifts('04-12 00:00', '04-20 00:00')).toEqual([
+    'Mara 04-05 08:00 – 04-12 08:00',
+    'Ana 04-12 08:00 – 04-19 08:00',
+    'Mara 04-19 08:00 – 04-26 08:00',
+  ]);
 });
 
 test('deletes a rotation that has no member left', async () => {
@@ -85,6 +97,16 @@ test('returns a covered shift to its original member', async () => {
     'Ben for Mara 03-22 08:00 – 03-22 10:00',
     'Mara 03-22 10:00 – 03-22 16:00',
   ]);
+});
+
+test('returns a covered rotation shift to its original member, whoever now has that turn', async () => {
+  await team.addRotation();
+  const { id: shiftId } = await team.getShiftAt('04-06 00:00');
+  await server.call(team.ana, overrideShiftEndpoint, { params: { shiftId }, body: { userId: team.ben.userId } });
+
+  await removeBenAt('03-22 10:00');
+
+  expect(await team.describeShifts('04-06 00:00', '04-07 00:00')).toEqual(['Mara 04-05 08:00 – 04-12 08:00']);
 });
 
 test("withdraws the member's requests for cover", async () => {

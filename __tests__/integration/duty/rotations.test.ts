@@ -9,12 +9,11 @@ import {
 } from '@/domain/api/rotation-endpoints';
 import { deleteShiftEndpoint } from '@/domain/api/shift-endpoints';
 import { overrideShiftEndpoint } from '@/domain/api/swap-endpoints';
+import { updateTeamEndpoint } from '@/domain/api/team-endpoints';
 import { getShiftsCollection } from '@/domain/collections';
 import { getDurationMs, mergePeriods } from '@/domain/period';
 import { DAY_MS } from '@/domain/primitives';
 import type { RotationInput } from '@/domain/rotation';
-import { runTransaction } from '@/functions/src/db/run-transaction';
-import { regenerateRotations } from '@/functions/src/services/duty/rotations';
 import { tasksCollection } from '@/functions/src/tasks/task';
 
 const server = setUpTestServer();
@@ -116,6 +115,17 @@ test('an edit plans around a swap', async () => {
   ]);
 });
 
+test('a swap follows its rotation from backup to primary', async () => {
+  const { id } = await team.addRotation({ tier: 'backup' });
+  await giveMaraPartOfBensWeek();
+
+  await updateRotation(id, { tier: 'primary' });
+
+  expect(await team.listShifts('03-30 12:00', '03-30 14:00')).toMatchObject([
+    { userId: team.mara.userId, tier: 'primary' },
+  ]);
+});
+
 test('an edit does not restore a deleted shift', async () => {
   const { id } = await team.addRotation();
   await server.call(team.ana, deleteShiftEndpoint, { params: { shiftId: (await team.getShiftAt('03-30 00:00')).id } });
@@ -143,9 +153,8 @@ test('a new time zone keeps the wall time of the handoffs', async () => {
   await team.addRotation();
   team.setClock('03-24 12:00');
 
-  await runTransaction(server.context, (transaction) =>
-    regenerateRotations(transaction, { id: team.teamId, timeZone: 'America/New_York' }),
-  );
+  await server.call(team.ana, updateTeamEndpoint, { body: { timeZone: 'America/New_York' } });
+  await server.runDueTasks();
 
   expect(await team.describeShifts('03-22 00:00', '04-01 00:00')).toEqual([
     'Ana 03-22 08:00 – 03-29 12:00',

@@ -21,6 +21,7 @@ test("keeps a rotation's local handoff time in a new time zone", async () => {
   await team.addRotation();
 
   await server.call(team.ana, updateTeamEndpoint, { body: { timeZone: 'asia/tokyo' } });
+  await server.runDueTasks();
 
   expect(await team.describeShifts('03-30 00:00', '03-31 00:00')).toEqual(['Ben 03-28 23:00 – 04-04 23:00']);
 });

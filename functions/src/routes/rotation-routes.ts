@@ -16,21 +16,24 @@ import {
   previewRotation,
   updateRotation,
 } from '../services/duty/rotations';
+import { beginScheduleChange } from '../services/duty/schedule-revision';
 
 export const rotationRoutes = [
   implementRoute(listRotationsEndpoint, ({ context, caller, query }) =>
     listPage(context.db, getRotationsCollection(caller.teamId), query, (rotations) => rotations.orderBy('name')),
   ),
 
-  implementRoute(createRotationEndpoint, async ({ transaction, caller, body }) =>
-    createRotation(transaction, await transaction.getRequired(teamsCollection, caller.teamId), body),
-  ),
+  implementRoute(createRotationEndpoint, async ({ transaction, caller, body }) => {
+    await beginScheduleChange(transaction, caller.teamId);
+    return createRotation(transaction, await transaction.getRequired(teamsCollection, caller.teamId), body);
+  }),
 
   implementRoute(previewRotationEndpoint, async ({ transaction, caller, body }) => ({
     items: await previewRotation(transaction, await transaction.getRequired(teamsCollection, caller.teamId), body),
   })),
 
   implementRoute(updateRotationEndpoint, async ({ transaction, caller, params, body }) => {
+    await beginScheduleChange(transaction, caller.teamId);
     const [team, rotation] = await Promise.all([
       transaction.getRequired(teamsCollection, caller.teamId),
       getTeamRotation(transaction, caller.teamId, params.rotationId),
@@ -38,7 +41,8 @@ export const rotationRoutes = [
     return updateRotation(transaction, team, rotation, body);
   }),
 
-  implementRoute(deleteRotationEndpoint, async ({ transaction, caller, params }) =>
-    deleteRotation(transaction, await getTeamRotation(transaction, caller.teamId, params.rotationId)),
-  ),
+  implementRoute(deleteRotationEndpoint, async ({ transaction, caller, params }) => {
+    await beginScheduleChange(transaction, caller.teamId);
+    return deleteRotation(transaction, await getTeamRotation(transaction, caller.teamId, params.rotationId));
+  }),
 ];

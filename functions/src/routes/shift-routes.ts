@@ -7,6 +7,7 @@ import {
 import { getShiftsCollection } from '@/domain/collections';
 import { listPage } from '../db/list-page';
 import { implementRoute } from '../http/route';
+import { beginScheduleChange } from '../services/duty/schedule-revision';
 import { createOverlapQuery, getTeamShift } from '../services/duty/shift-documents';
 import { addShift, deleteShift, updateShift } from '../services/duty/shifts';
 
@@ -22,11 +23,13 @@ export const shiftRoutes = [
 
   implementRoute(createShiftEndpoint, ({ transaction, caller, body }) => addShift(transaction, caller.teamId, body)),
 
-  implementRoute(updateShiftEndpoint, async ({ transaction, caller, params, body }) =>
-    updateShift(transaction, await getTeamShift(transaction, caller.teamId, params.shiftId), body),
-  ),
+  implementRoute(updateShiftEndpoint, async ({ transaction, caller, params, body }) => {
+    await beginScheduleChange(transaction, caller.teamId);
+    return updateShift(transaction, await getTeamShift(transaction, caller.teamId, params.shiftId), body);
+  }),
 
-  implementRoute(deleteShiftEndpoint, async ({ transaction, caller, params }) =>
-    deleteShift(transaction, await getTeamShift(transaction, caller.teamId, params.shiftId)),
-  ),
+  implementRoute(deleteShiftEndpoint, async ({ transaction, caller, params }) => {
+    await beginScheduleChange(transaction, caller.teamId);
+    return deleteShift(transaction, await getTeamShift(transaction, caller.teamId, params.shiftId));
+  }),
 ];

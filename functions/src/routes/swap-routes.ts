@@ -8,6 +8,7 @@ import {
 import { getSwapRequestsCollection } from '@/domain/swap-request';
 import { listPage } from '../db/list-page';
 import { implementRoute } from '../http/route';
+import { beginScheduleChange } from '../services/duty/schedule-revision';
 import { getTeamShift } from '../services/duty/shift-documents';
 import { acceptSwap, cancelSwap, getTeamSwapRequest, overrideShift, requestSwap } from '../services/duty/swaps';
 
@@ -18,19 +19,22 @@ export const swapRoutes = [
     ),
   ),
 
-  implementRoute(requestSwapEndpoint, async ({ transaction, caller, body }) =>
-    requestSwap(transaction, caller, await getTeamShift(transaction, caller.teamId, body.shiftId), body),
-  ),
+  implementRoute(requestSwapEndpoint, async ({ transaction, caller, body }) => {
+    await beginScheduleChange(transaction, caller.teamId);
+    return requestSwap(transaction, caller, await getTeamShift(transaction, caller.teamId, body.shiftId), body);
+  }),
 
-  implementRoute(acceptSwapEndpoint, async ({ transaction, caller, params }) =>
-    acceptSwap(transaction, caller, await getTeamSwapRequest(transaction, caller.teamId, params.requestId)),
-  ),
+  implementRoute(acceptSwapEndpoint, async ({ transaction, caller, params }) => {
+    await beginScheduleChange(transaction, caller.teamId);
+    return acceptSwap(transaction, caller, await getTeamSwapRequest(transaction, caller.teamId, params.requestId));
+  }),
 
   implementRoute(cancelSwapEndpoint, async ({ transaction, caller, params }) =>
     cancelSwap(transaction, caller, await getTeamSwapRequest(transaction, caller.teamId, params.requestId)),
   ),
 
-  implementRoute(overrideShiftEndpoint, async ({ transaction, caller, params, body }) =>
-    overrideShift(transaction, caller, await getTeamShift(transaction, caller.teamId, params.shiftId), body),
-  ),
+  implementRoute(overrideShiftEndpoint, async ({ transaction, caller, params, body }) => {
+    await beginScheduleChange(transaction, caller.teamId);
+    return overrideShift(transaction, caller, await getTeamShift(transaction, caller.teamId, params.shiftId), body);
+  }),
 ];

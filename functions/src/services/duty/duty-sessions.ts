@@ -5,6 +5,7 @@ import { type DutySession, getDutySessionsCollection, getSessionMinutes } from '
 import type { Member } from '@/domain/member';
 import { links } from '@/domain/push-notification';
 import type { Transaction } from '../../db/transaction';
+import { createNotFoundError } from '../../http/api-error';
 import { generateId } from '../../identifiers';
 import { cancelTask, defineTaskType, implementTask, scheduleTask } from '../../tasks/task';
 import { schedulePushNotice } from '../notifications/notices';
@@ -34,6 +35,8 @@ async function closeOpenSessions(transaction: Transaction, member: Member): Prom
 export async function setDuty(transaction: Transaction, userId: string, onDuty: boolean): Promise<Member> {
   // Reading the member here makes two simultaneous toggles conflict, so that only one session stays open.
   const member = await transaction.getRequired(membersCollection, userId);
+  // The member may have been removed since the request was authenticated, and nothing would close the session.
+  if (onDuty && !member.isActive) throw createNotFoundError('member');
   await closeOpenSessions(transaction, member);
   if (onDuty) {
     transaction.create(getDutySessionsCollection(member.teamId), createSession(member, transaction.now));

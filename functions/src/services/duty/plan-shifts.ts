@@ -71,6 +71,30 @@ function planTurn(rotation: RotationFields, timeZone: string, turnIndex: number)
   });
 }
 
+function getTurnIndexAt(
+  { startDate, handoffTime, intervalDays }: RotationFields,
+  timeZone: string,
+  time: Date,
+): number {
+  const wallTime = Temporal.Instant.fromEpochMilliseconds(time.getTime()).toZonedDateTimeISO(timeZone);
+  const isBeforeHandoff = Temporal.PlainTime.compare(wallTime, handoffTime) < 0;
+  const dayIndex = countCalendarDays(startDate, wallTime.toPlainDate().toString()) - (isBeforeHandoff ? 1 : 0);
+  return Math.max(0, Math.floor(dayIndex / intervalDays));
+}
+
+/** A negative `stepCount` rotates to the right. */
+function rotateLeft(userIds: readonly string[], stepCount: number): string[] {
+  const index = stepCount % userIds.length;
+  return [...userIds.slice(index), ...userIds.slice(0, index)];
+}
+
+/** Returns `userIds` without `userId`, arranged so that the turns from `time` on keep their order. */
+export function removeFromTurnOrder(rotation: RotationFields, timeZone: string, userId: string, time: Date): string[] {
+  const turnIndex = getTurnIndexAt(rotation, timeZone, time);
+  const upcomingUserIds = rotateLeft(rotation.userIds, turnIndex).filter((id) => id !== userId);
+  return rotateLeft(upcomingUserIds, -turnIndex);
+}
+
 /** Returns the rotation's whole shifts that overlap `range`, by start. */
 export function planShifts(rotation: RotationFields, timeZone: string, range: Period): PlannedShift[] {
   const getTurnIndex = (time: Date, marginDays: number) =>

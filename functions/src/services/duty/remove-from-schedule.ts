@@ -8,8 +8,10 @@ import type { Transaction } from '../../db/transaction';
 import { generateId } from '../../identifiers';
 import { getActiveMembers } from '../teams/members';
 import { setDuty } from './duty-sessions';
+import { removeFromTurnOrder } from './plan-shifts';
 import { replanRotationShifts } from './rotation-shifts';
 import { deleteRotationDocument } from './rotations';
+import { beginScheduleChange } from './schedule-revision';
 import { replaceShifts } from './shift-documents';
 import { listOpenSwapRequests } from './swaps';
 
@@ -49,6 +51,7 @@ export async function removeMemberFromSchedule(
   userId: string,
 ): Promise<Period[]> {
   const { now } = transaction;
+  await beginScheduleChange(transaction, teamId);
   const [oldShifts, rotations, requests] = await Promise.all([
     transaction.query(getShiftsCollection(teamId), (query) => query.where('end', '>', now)),
     transaction.query(getRotationsCollection(teamId), (query) => query.where('userIds', 'array-contains', userId)),
@@ -59,9 +62,10 @@ export async function removeMemberFromSchedule(
     transaction.update(getSwapRequestsCollection(teamId), request.id, { status: 'cancelled' });
   }
 
-  let shifts = await releaseShifts(transaction, teamId, userId, oldShifts);
+  let shifts = oldShifts;
   for (const oldRotation of rotations) {
-    const rotation = { ...oldRotation, userIds: oldRotation.userIds.filter((id) => id !== userId) };
+    const handoff = getNextHandoff(oldRotation, oldShifts, now);
+    const rotation = { ...oldRotation, userIds: removeFromTurnOrder(oldRotation, timeZone, userId, handoff) };
     if (rotation.userIds.length === 0) {
       deleteRotationDocument(transaction, rotation);
       continue;
@@ -70,9 +74,11 @@ export async function removeMemberFromSchedule(
     const rotationShifts = shifts.filter(({ rotationId }) => rotationId === rotation.id);
     shifts = [
       ...shifts.filter(({ rotationId }) => rotationId !== rotation.id),
-      ...replanRotationShifts(rotation, timeZone, rotationShifts, getNextHandoff(rotation, oldShifts, now)),
+      ...replanRotationShifts(rotation, timeZone, rotationShifts, handoff),
     ];
   }
+  // After the replanning, which would give a returned shift to whoever has that turn in the shorter order.
+  shifts = await releaseShifts(transaction, teamId, userId, shifts);
   if (oldShifts.length > 0) replaceShifts(transaction, teamId, oldShifts, shifts);
   return findNewGaps(oldShifts, shifts, now);
 }

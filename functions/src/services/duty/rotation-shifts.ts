@@ -1,13 +1,20 @@
 import { getRemainingPeriod, subtractPeriods } from '@/domain/period';
 import type { Rotation } from '@/domain/rotation';
-import { createShift, type Shift, truncateShift } from '@/domain/shift';
+import { createShift, type Shift, type ShiftTier, truncateShift } from '@/domain/shift';
 import { generateId } from '../../identifiers';
 import { type PlannedShift, planShifts } from './plan-shifts';
 
 const isSwap = (shift: Shift) => shift.originalUserId !== null;
 
-export function createRotationShift({ id: rotationId, teamId, tier }: Rotation, plannedShift: PlannedShift): Shift {
+function createRotationShift({ id: rotationId, teamId, tier }: Rotation, plannedShift: PlannedShift): Shift {
   return createShift({ ...plannedShift, id: generateId(), teamId, tier, rotationId });
+}
+
+/** Gives `swap` the `tier` from `time` on. With its old tier, its period would be a gap in the new one. */
+function changeSwapTier(swap: Shift, tier: ShiftTier, time: Date): Shift[] {
+  const remainingPeriod = getRemainingPeriod(swap, time);
+  if (!remainingPeriod || swap.tier === tier) return [swap];
+  return [...truncateShift(swap, time), createShift({ ...swap, ...remainingPeriod, id: generateId(), tier })];
 }
 
 /** Returns what stays of a rotation's `shifts` when it ends at `time`: the past, and the swaps. */
@@ -44,5 +51,8 @@ export function replanRotationShifts(
   });
 
   const newShiftIds = new Set(newShifts.map(({ id }) => id));
-  return [...endRotationShifts(shifts, time).filter(({ id }) => !newShiftIds.has(id)), ...newShifts];
+  const keptShifts = endRotationShifts(shifts, time)
+    .filter(({ id }) => !newShiftIds.has(id))
+    .flatMap((shift) => (isSwap(shift) ? changeSwapTier(shift, rotation.tier, time) : shift));
+  return [...keptShifts, ...newShifts];
 }

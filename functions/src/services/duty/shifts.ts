@@ -1,10 +1,12 @@
 import type { ShiftInput } from '@/domain/api/shift-endpoints';
+import { membersCollection } from '@/domain/collections';
 import { containsTime } from '@/domain/period';
 import { getRotationsCollection } from '@/domain/rotation';
 import { createShift, type Shift, truncateShift } from '@/domain/shift';
 import type { Transaction } from '../../db/transaction';
 import { generateId } from '../../identifiers';
 import { assertActiveMembers } from './schedule-members';
+import { recordScheduleChange } from './schedule-revision';
 import { replaceShifts } from './shift-documents';
 
 /** Keeps a later edit of the rotation from restoring `shift`. */
@@ -18,8 +20,12 @@ async function excludeFromRotation(transaction: Transaction, { teamId, rotationI
   transaction.update(collection, rotation.id, { excludedPeriods });
 }
 
+/** Depends on no other shift, so it needs no `beginScheduleChange`, and parallel additions do not conflict. */
 export async function addShift(transaction: Transaction, teamId: string, input: ShiftInput): Promise<Shift> {
   await assertActiveMembers(transaction, teamId, 'userId', [input.userId]);
+  // Changes nothing, but its precondition fails if the member is removed before the commit.
+  transaction.update(membersCollection, input.userId, { isActive: true });
+  recordScheduleChange(transaction, teamId);
   const shift = createShift({ ...input, id: generateId(), teamId });
   replaceShifts(transaction, teamId, [], [shift]);
   return shift;

@@ -103,6 +103,8 @@ export async function acceptSwap(transaction: Transaction, caller: Member, reque
   if (!period || shifts.length === 0) throw new ApiError(409, 'request_cancelled', 'Cover is no longer needed');
 
   const { teamId } = request;
+  // The caller may have been removed since the request was authenticated.
+  await assertActiveMembers(transaction, teamId, 'userId', [caller.id]);
   const reassignedShifts = shifts.flatMap((shift) => reassignShift(shift, period, caller.id, generateId));
   replaceShifts(transaction, teamId, shifts, reassignedShifts);
   const acceptedRequest: SwapRequest = { ...request, status: 'accepted', acceptedBy: caller.id };

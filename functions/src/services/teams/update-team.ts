@@ -3,7 +3,7 @@ import { teamsCollection } from '@/domain/collections';
 import type { Team } from '@/domain/team';
 import type { Transaction } from '../../db/transaction';
 import { parseInput } from '../../http/api-error';
-import { regenerateRotations } from '../duty/rotations';
+import { scheduleRotationRegeneration } from '../duty/rotation-tasks';
 import { timeZoneSchema } from '../duty/time-zone';
 
 const timeZoneChangeSchema = z.object({ timeZone: timeZoneSchema.optional() });
@@ -18,6 +18,6 @@ export async function updateTeam(
   const name = changes.name ?? team.name;
   const timeZone = parseInput(timeZoneChangeSchema, changes).timeZone ?? team.timeZone;
   transaction.update(teamsCollection, teamId, { name, timeZone });
-  if (timeZone !== team.timeZone) await regenerateRotations(transaction, { id: teamId, timeZone });
+  if (timeZone !== team.timeZone) await scheduleRotationRegeneration(transaction, teamId);
   return { ...team, name, timeZone };
 }
