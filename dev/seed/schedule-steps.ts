@@ -15,7 +15,7 @@ import { type PlannedShift, planShifts } from '@/functions/src/services/duty/pla
 import { createRotation } from '@/functions/src/services/duty/rotations';
 import { listShifts } from '@/functions/src/services/duty/shift-documents';
 import { deleteShift } from '@/functions/src/services/duty/shifts';
-import { overrideShift } from '@/functions/src/services/duty/swaps';
+import { overrideShift } from '@/functions/src/services/duty/override-shift';
 import { getZone } from '@/functions/src/services/duty/time-zone';
 import { DEMO_TIME_ZONE, type DemoTeam } from './demo-team';
 import type { TimelineStep } from './timeline';

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { getDurationMs } from '@/domain/period';
 import { DAY_MS, MINUTE_MS } from '@/domain/primitives';
 import { rotationInputSchema } from '@/domain/rotation';
-import { planShifts } from '@/functions/src/services/duty/plan-shifts';
+import { planShifts, removeFromTurnOrder } from '@/functions/src/services/duty/plan-shifts';
 
 const THREE_SHIFTS = [
   { start: '06:00', end: '14:00' },
@@ -10,17 +10,18 @@ const THREE_SHIFTS = [
   { start: '22:00', end: '06:00' },
 ];
 
+const DEFAULT_FIELDS = {
+  name: 'On call',
+  userIds: ['a', 'b', 'c'],
+  startDate: '2027-03-22',
+  handoffTime: '08:00',
+  intervalDays: 7,
+};
+
 function planDays(timeZone: string, fields: object, from: string, dayCount: number) {
-  const defaults = {
-    name: 'On call',
-    userIds: ['a', 'b', 'c'],
-    startDate: '2027-03-22',
-    handoffTime: '08:00',
-    intervalDays: 7,
-  };
   const start = new Date(from);
   const range = { start, end: new Date(start.getTime() + dayCount * DAY_MS) };
-  return planShifts(rotationInputSchema.parse({ ...defaults, ...fields }), timeZone, range);
+  return planShifts(rotationInputSchema.parse({ ...DEFAULT_FIELDS, ...fields }), timeZone, range);
 }
 
 const getMinutes = (shifts: ReturnType<typeof planShifts>) => shifts.map((shift) => getDurationMs(shift) / MINUTE_MS);
@@ -75,6 +76,16 @@ test('members take turns in order, from the start date', () => {
     'c 04-05T08:00 04-12T08:00',
     'a 04-12T08:00 04-19T08:00',
   ]);
+});
+
+test.each([
+  ['2027-03-22T06:59Z', ['a', 'b', 'd']],
+  ['2027-04-12T05:59Z', ['a', 'b', 'd']],
+  ['2027-04-12T06:00Z', ['d', 'a', 'b']],
+])('removing c from a Berlin rotation of four at %s gives the order %j', (time, expectedUserIds) => {
+  const rotation = rotationInputSchema.parse({ ...DEFAULT_FIELDS, userIds: ['a', 'b', 'c', 'd'] });
+
+  expect(removeFromTurnOrder(rotation, 'Europe/Berlin', 'c', new Date(time))).toEqual(expectedUserIds);
 });
 
 test('a weekend is one shift', () => {

@@ -8,9 +8,10 @@ import {
 import { getSwapRequestsCollection } from '@/domain/swap-request';
 import { listPage } from '../db/list-page';
 import { implementRoute } from '../http/route';
+import { overrideShift } from '../services/duty/override-shift';
 import { beginScheduleChange } from '../services/duty/schedule-revision';
 import { getTeamShift } from '../services/duty/shift-documents';
-import { acceptSwap, cancelSwap, getTeamSwapRequest, overrideShift, requestSwap } from '../services/duty/swaps';
+import { acceptSwap, cancelSwap, getTeamSwapRequest, requestSwap } from '../services/duty/swaps';
 
 export const swapRoutes = [
   implementRoute(listSwapRequestsEndpoint, ({ context, caller, query }) =>

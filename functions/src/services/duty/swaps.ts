@@ -1,13 +1,12 @@
 import type { ShiftPart } from '@/domain/api/swap-endpoints';
 import { membersCollection } from '@/domain/collections';
 import type { Member } from '@/domain/member';
-import { containsTime, getRemainingPeriod, isOverlapping, type Period } from '@/domain/period';
+import { getRemainingPeriod, isOverlapping } from '@/domain/period';
 import { links } from '@/domain/push-notification';
 import { reassignShift, type Shift } from '@/domain/shift';
 import { getSwapRequestsCollection, type SwapRequest } from '@/domain/swap-request';
-import { formatZonePeriod } from '@/domain/zone-format';
 import type { Transaction } from '../../db/transaction';
-import { ApiError, createFieldError, createNotFoundError } from '../../http/api-error';
+import { ApiError, createNotFoundError } from '../../http/api-error';
 import { generateId } from '../../identifiers';
 import { implementTask } from '../../tasks/task';
 import { schedulePushNotice } from '../notifications/notices';
@@ -15,27 +14,13 @@ import { getActiveMembers, listActiveMembers } from '../teams/members';
 import { scheduleReview, swapReviewTaskType } from './review-tasks';
 import { assertActiveMembers } from './schedule-members';
 import { listShifts, replaceShifts } from './shift-documents';
-import { getTeamZone } from './time-zone';
-
-/** Returns what is still ahead of the chosen `part` of `shift`, since a swap never changes the past. */
-function resolveShiftPart(shift: Shift, { start = shift.start, end = shift.end }: ShiftPart, now: Date): Period {
-  if (shift.end <= now) throw new ApiError(409, 'shift_ended', 'This shift has already ended');
-  if (!containsTime(shift, start)) throw createFieldError('start', 'Choose a time within the shift');
-  if (end <= shift.start || end > shift.end) throw createFieldError('end', 'Choose a time within the shift');
-  const period = getRemainingPeriod({ start, end }, now);
-  if (!period) throw createFieldError('end', 'Choose a time that is still ahead');
-  return period;
-}
+import { describePeriod, resolveShiftPart } from './shift-parts';
 
 /** Resolves with the shifts that accepting `request` now would take over, wholly or partly. */
 async function listRequestedShifts(transaction: Transaction, request: SwapRequest): Promise<Shift[]> {
   const period = getRemainingPeriod(request, transaction.now);
   const shifts = period ? await listShifts(transaction, request.teamId, period) : [];
   return shifts.filter(({ userId, tier }) => userId === request.userId && tier === request.tier);
-}
-
-async function describePeriod(transaction: Transaction, teamId: string, period: Period): Promise<string> {
-  return formatZonePeriod(await getTeamZone(transaction, teamId), period);
 }
 
 async function assertNotAccepted(transaction: Transaction, request: SwapRequest): Promise<void> {
@@ -123,27 +108,6 @@ export async function cancelSwap(transaction: Transaction, caller: Member, reque
   }
   await assertNotAccepted(transaction, request);
   transaction.update(getSwapRequestsCollection(request.teamId), request.id, { status: 'cancelled' });
-}
-
-/** Notifies the member who gains the period and the one who loses it, unless that is the `manager`. */
-export async function overrideShift(
-  transaction: Transaction,
-  manager: Member,
-  shift: Shift,
-  { userId, ...part }: ShiftPart & { userId: string },
-): Promise<void> {
-  const { teamId } = shift;
-  if (userId === shift.userId) throw createFieldError('userId', 'This member already has the shift');
-  await assertActiveMembers(transaction, teamId, 'userId', [userId]);
-  const period = resolveShiftPart(shift, part, transaction.now);
-  replaceShifts(transaction, teamId, [shift], reassignShift(shift, period, userId, generateId));
-
-  const body = await describePeriod(transaction, teamId, period);
-  const affectedUserIds = [userId, shift.userId].filter((id) => id !== manager.id);
-  for (const member of await getActiveMembers(transaction, teamId, affectedUserIds)) {
-    const title = `${manager.displayName} ${member.id === userId ? 'gave you a shift' : 'found cover for you'}`;
-    schedulePushNotice(transaction, [member], { title, body, link: links.duty });
-  }
 }
 
 /** Cancels the requests that have nothing left to take over, and runs again when the next one ends. */
