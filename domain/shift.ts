@@ -61,10 +61,11 @@ export function reassignShift(shift: Shift, period: Period, userId: string, gene
 
 /**
  * Returns the parts of `range` from `now` on that no primary shift covers. A team that has no primary shift in
- * `range` keeps no schedule for it, and so has no gap.
+ * `range` keeps no schedule for it, and so has no gap, unless a primary rotation spans `range` (`hasRotation`).
  */
-export function findGaps(shifts: readonly Shift[], range: Period, now: Date): Period[] {
+export function findGaps(shifts: readonly Shift[], range: Period, now: Date, { hasRotation = false } = {}): Period[] {
   const primaryShifts = shifts.filter((shift) => shift.tier === 'primary' && intersectPeriods(shift, range));
   const remainingRange = getRemainingPeriod(range, now);
-  return remainingRange && primaryShifts.length > 0 ? subtractPeriods(remainingRange, primaryShifts) : [];
+  const hasSchedule = hasRotation || primaryShifts.length > 0;
+  return remainingRange && hasSchedule ? subtractPeriods(remainingRange, primaryShifts) : [];
 }

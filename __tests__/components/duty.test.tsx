@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, within } from '@testing-library/react-native';
 import { createAlertTeam, pressControl, raiseAlert } from '@/__tests__/support/app/alert-driver';
 import { server } from '@/__tests__/support/app/app-server';
 import { launchApp } from '@/__tests__/support/app/launch-app';
@@ -7,6 +7,7 @@ import type { SampleMember, SampleTeamOptions } from '@/dev/server/create-sample
 import { createRotationEndpoint } from '@/domain/api/rotation-endpoints';
 import { createShiftEndpoint, listShiftsEndpoint } from '@/domain/api/shift-endpoints';
 import { requestSwapEndpoint } from '@/domain/api/swap-endpoints';
+import { createNetworkError } from '@/lib/api/api-error';
 
 /** Berlin time on a day of March 2027, such as "22 08:00". The 22nd is a Monday. */
 const toIsoTime = (time: string) => new Date(`2027-03-${time.replace(' ', 'T')}:00+01:00`).toISOString();
@@ -95,6 +96,31 @@ describe('the duty switch', () => {
     await pressDutySwitch();
 
     expect(await screen.findByText(/^You still get alerts until 14:00/)).toBeOnTheScreen();
+  });
+
+  test("names the end of the member's consecutive shifts", async () => {
+    const { ana, addShift } = await createBerlinTeam({ onDutyCount: 1 });
+    await addShift(ana, '22 06:00', '22 14:00');
+    await addShift(ana, '22 14:00', '22 22:00');
+    await openDutyTab(ana);
+
+    await pressDutySwitch();
+
+    expect(await screen.findByText(/^You still get alerts until 22:00/)).toBeOnTheScreen();
+  });
+
+  test('keeps the note and shows the error in the sheet when going off duty fails', async () => {
+    const { ana } = await createBerlinTeam({ onDutyCount: 1 });
+    const app = await openDutyTab(ana);
+    await pressDutySwitch();
+    fireEvent.changeText(await screen.findByLabelText('Handover note (optional)'), 'Watch pump 4');
+    await app.setAirplaneMode(true);
+
+    await pressControl('Go off duty');
+
+    const sheet = within(screen.getByLabelText('Go off duty? dialog'));
+    expect(await sheet.findByText(createNetworkError().message)).toBeOnTheScreen();
+    expect(sheet.getByDisplayValue('Watch pump 4')).toBeOnTheScreen();
   });
 
   test('leaves a handover note with the alerts that are not closed', async () => {

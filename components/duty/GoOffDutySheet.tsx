@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { BottomSheet, Button, ConfirmDialog, FormTextField, Section } from '@/components/ui';
+import { BottomSheet, Button, ConfirmDialog, FieldError, FormTextField, Section } from '@/components/ui';
 import { handoverNoteSchema } from '@/domain/handover';
 import type { DutyToggle } from '@/hooks/duty/useDutyToggle';
 import { useHandoverAlerts } from '@/hooks/duty/useHandoverAlerts';
@@ -26,12 +26,15 @@ export function GoOffDutySheet({ duty }: { duty: DutyToggle }) {
         title="Go off duty?"
         onDismiss={formState.isDirty ? () => setIsConfirmingDiscard(true) : duty.dismissPrompt}
         footer={
-          <Button
-            label="Go off duty"
-            size="large"
-            isLoading={duty.isPending}
-            onPress={handleSubmit(({ note }) => duty.goOffDuty(note))}
-          />
+          <>
+            <FieldError message={duty.errorMessage} />
+            <Button
+              label="Go off duty"
+              size="large"
+              isLoading={duty.isPending}
+              onPress={handleSubmit(({ note }) => duty.goOffDuty(note))}
+            />
+          </>
         }
       >
         <OffDutyNotice />

@@ -1,4 +1,5 @@
 import { Banner, Text } from '@/components/ui';
+import { findCurrentShiftPeriod } from '@/domain/duty-roster';
 import { formatList } from '@/domain/text';
 import { useTeamZone } from '@/hooks/duty/useTeamZone';
 import { useOnDuty } from '@/hooks/session/useOnDuty';
@@ -12,15 +13,16 @@ const MAX_NAME_COUNT = 3;
 /** Says who gets alerts once the member has gone off duty. */
 export function OffDutyNotice() {
   const { member } = useSession();
-  const { onDutyMembers, currentShifts } = useOnDuty();
+  const { onDutyMembers, shifts } = useOnDuty();
   const { zone } = useTeamZone();
-  const ownShift = currentShifts.find(({ userId }) => userId === member.id);
+  const now = getServerNow();
+  const shiftPeriod = findCurrentShiftPeriod(shifts, member.id, now);
   const otherNames = onDutyMembers
     .filter(({ id }) => id !== member.id)
     .map(({ displayName }) => getFirstName(displayName));
 
-  if (ownShift) {
-    const shiftEnd = zone ? formatNearbyTime(zone, ownShift.end, getServerNow()) : 'it ends';
+  if (shiftPeriod) {
+    const shiftEnd = zone ? formatNearbyTime(zone, shiftPeriod.end, now) : 'it ends';
     return (
       <Banner
         tone="info"

@@ -3,6 +3,7 @@ import { setDutyEndpoint } from '@/domain/api/duty-endpoints';
 import { useReadiness } from '@/hooks/readiness/useReadiness';
 import { useOnDuty } from '@/hooks/session/useOnDuty';
 import { useSession } from '@/hooks/session/useSession';
+import { getErrorMessage } from '@/lib/api/api-error';
 import { useApiCommand } from '@/lib/api/useApiCommand';
 import { useIsOffline } from '@/lib/stores/connectivity-store';
 import { showToast } from '@/lib/stores/toast-store';
@@ -18,10 +19,13 @@ export function useDutyToggle() {
   const [prompt, setPrompt] = useState<DutyPrompt | null>(null);
   const command = useApiCommand(setDutyEndpoint, {
     onSuccess: ({ onDuty }) => setPrompt(onDuty && problem ? 'phoneNotReady' : null),
+    // The sheet for going off duty would cover a toast, so it shows `errorMessage` itself.
+    onError: (error, { body }) => body.onDuty && showToast(getErrorMessage(error), { tone: 'error' }),
   });
 
   function toggle() {
     if (command.isPending) return;
+    command.reset();
     if (isOffline) showToast(`You need a connection to go ${member.onDuty ? 'off' : 'on'} duty`, { tone: 'error' });
     else if (member.onDuty) setPrompt('goOffDuty');
     else command.mutate({ body: { onDuty: true } });
@@ -32,6 +36,7 @@ export function useDutyToggle() {
     isOnDuty,
     isToggledOn: member.onDuty,
     isPending: command.isPending,
+    errorMessage: command.error ? getErrorMessage(command.error) : undefined,
     prompt,
     problem,
     toggle,

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import { getShiftsCollection } from '@/domain/collections';
-import { getCurrentShifts, getOnDutyUserIds } from '@/domain/duty-roster';
+import { getOnDutyUserIds } from '@/domain/duty-roster';
 import { DAY_MS } from '@/domain/primitives';
 import { getUtcDays, type Shift } from '@/domain/shift';
 import { useNow } from '@/hooks/useNow';
@@ -45,7 +45,6 @@ export function useOnDuty() {
     return {
       onDutyUserIds,
       onDutyMembers: members.filter(({ id }) => onDutyUserIds.includes(id)),
-      currentShifts: getCurrentShifts(shifts, 'primary', time),
     };
   }, [members, shifts, nextBoundaryMs]);
 

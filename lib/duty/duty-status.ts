@@ -1,5 +1,6 @@
+import { findCurrentShiftPeriod } from '@/domain/duty-roster';
 import type { Member } from '@/domain/member';
-import { compareByStart, containsTime, getDurationMs, mergePeriods } from '@/domain/period';
+import { compareByStart, containsTime, getDurationMs } from '@/domain/period';
 import type { Shift } from '@/domain/shift';
 import type { Zone } from '@/domain/zone';
 import { formatNearbyTime } from './schedule-text';
@@ -30,8 +31,8 @@ export function getDutyStatus(input: DutyStatusInput): DutyStatus {
   const ownShifts = primaryShifts.filter(({ userId }) => userId === member.id);
   const currentShift = ownShifts.find((shift) => containsTime(shift, now));
   // Consecutive shifts count as one, unless they continue beyond what is loaded, so that their end is unknown.
-  const currentPeriod =
-    mergePeriods(ownShifts).find((period) => containsTime(period, now) && period.end < loadedUntil) ?? currentShift;
+  const joinedPeriod = findCurrentShiftPeriod(shifts, member.id, now);
+  const currentPeriod = joinedPeriod && joinedPeriod.end < loadedUntil ? joinedPeriod : currentShift;
   const dutyStart = member.onDutySince ?? currentPeriod?.start;
   const elapsedMs = dutyStart ? now.getTime() - dutyStart.getTime() : null;
   const formatTime = (time: Date) => formatNearbyTime(zone, time, now);

@@ -1,5 +1,6 @@
+import { findCurrentShiftPeriod } from '@/domain/duty-roster';
 import type { Member, Role } from '@/domain/member';
-import { containsTime, mergePeriods } from '@/domain/period';
+import { containsTime } from '@/domain/period';
 import type { Shift } from '@/domain/shift';
 import { countCalendarDays, getZoneDate, type Zone } from '@/domain/zone';
 import { formatZoneTime } from '@/domain/zone-format';
@@ -29,8 +30,7 @@ export function describeOnDuty(
   member: Pick<Member, 'id' | 'onDutySince'>,
   { shifts, zone, now }: UpcomingSchedule,
 ): string {
-  const primaryShifts = shifts.filter(({ userId, tier }) => userId === member.id && tier === 'primary');
-  const currentPeriod = mergePeriods(primaryShifts).find((period) => containsTime(period, now));
+  const currentPeriod = findCurrentShiftPeriod(shifts, member.id, now);
   if (currentPeriod) return `until ${formatNearbyTime(zone, currentPeriod.end, now)}`;
   return member.onDutySince ? `since ${formatNearbyTime(zone, member.onDutySince, now)}` : '';
 }

@@ -36,6 +36,10 @@ describe('a gap', () => {
     expect(findGaps([createTestShift('Ana', 12, 24)], day, getTime(9))).toEqual([createPeriod(9, 12)]);
   });
 
+  test('is the whole range when a rotation has no shift left in it', () => {
+    expect(findGaps([], day, getTime(0), { hasRotation: true })).toEqual([day]);
+  });
+
   test('does not exist without a schedule', () => {
     expect(findGaps([], day, getTime(0))).toEqual([]);
   });

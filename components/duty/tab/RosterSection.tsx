@@ -1,22 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { ScheduleAvatar } from '@/components/duty/ScheduleAvatar';
 import { ErrorState, ListGroup, ListRow, Section, SkeletonList } from '@/components/ui';
-import type { Member } from '@/domain/member';
 import type { Zone } from '@/domain/zone';
 import { useOnDuty } from '@/hooks/session/useOnDuty';
 import { useSession } from '@/hooks/session/useSession';
-import { formatNearbyTime } from '@/lib/duty/schedule-text';
+import { capitalize } from '@/lib/format/words';
+import { describeOnDuty } from '@/lib/team/member-status';
 
 export function RosterSection({ zone, now }: { zone: Zone; now: Date }) {
   const navigation = useNavigation();
   const session = useSession();
-  const { onDutyMembers, currentShifts, isLoading, error, retry } = useOnDuty();
-
-  function describeDuty({ id, onDutySince }: Member): string | undefined {
-    const shift = currentShifts.find(({ userId }) => userId === id);
-    if (shift) return `Until ${formatNearbyTime(zone, shift.end, now)}`;
-    return onDutySince ? `Since ${formatNearbyTime(zone, onDutySince, now)}` : undefined;
-  }
+  const { onDutyMembers, shifts, isLoading, error, retry } = useOnDuty();
 
   return (
     <Section title="On duty now">
@@ -32,7 +26,7 @@ export function RosterSection({ zone, now }: { zone: Zone; now: Date }) {
               key={member.id}
               leading={<ScheduleAvatar userId={member.id} />}
               title={member.id === session.member.id ? 'You' : member.displayName}
-              subtitle={describeDuty(member)}
+              subtitle={capitalize(describeOnDuty(member, { shifts, zone, now })) || undefined}
               accessibilityLabel={`${member.displayName}, on duty`}
               onPress={() => navigation.navigate('Member', { userId: member.id })}
             />

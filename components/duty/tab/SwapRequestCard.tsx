@@ -23,6 +23,11 @@ export function SwapRequestCard({ request, zone }: { request: SwapRequest; zone:
   });
   const withdraw = useApiCommand(cancelSwapEndpoint, { onSuccess: () => showToast('Request withdrawn') });
 
+  function confirmWithdrawal() {
+    setIsConfirmingWithdrawal(false);
+    withdraw.mutate({ params });
+  }
+
   return (
     <Card>
       <Row gap="md">
@@ -38,6 +43,7 @@ export function SwapRequestCard({ request, zone }: { request: SwapRequest; zone:
             icon="close"
             label="Withdraw request"
             color="textMuted"
+            isLoading={withdraw.isPending}
             onPress={() => setIsConfirmingWithdrawal(true)}
           />
         )}
@@ -56,8 +62,7 @@ export function SwapRequestCard({ request, zone }: { request: SwapRequest; zone:
         title="Withdraw this request?"
         message={`${isOwn ? 'You keep' : `${name} keeps`} the shift, ${period}.`}
         confirmLabel="Withdraw"
-        isLoading={withdraw.isPending}
-        onConfirm={() => withdraw.mutate({ params })}
+        onConfirm={confirmWithdrawal}
         onDismiss={() => setIsConfirmingWithdrawal(false)}
       />
     </Card>
