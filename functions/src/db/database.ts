@@ -1,3 +1,4 @@
+import DataLoader from 'dataloader';
 import type {
   DocumentReference,
   DocumentSnapshot,
@@ -11,6 +12,7 @@ import { SECOND_MS } from '@/domain/primitives';
 
 /** The SDK retries an unreachable server for minutes. Senders need their 503 sooner. */
 const OPERATION_TIMEOUT_MS = 15 * SECOND_MS;
+const MAX_READ_BATCH_SIZE = 300;
 
 export interface StoredDocument {
   id: string;
@@ -55,6 +57,12 @@ export abstract class Reader {
 }
 
 export class Database extends Reader {
+  /** Merges the document reads of one tick into one call, since a call costs far more than a document. It caches nothing. */
+  private readonly loader = new DataLoader<DocumentReference, DocumentSnapshot>(
+    (references) => this.applyTimeout(this.firestore.getAll(...references)),
+    { cache: false, maxBatchSize: MAX_READ_BATCH_SIZE },
+  );
+
   constructor(
     readonly firestore: Firestore,
     private readonly timeoutMs = OPERATION_TIMEOUT_MS,
@@ -77,8 +85,8 @@ export class Database extends Reader {
     return snapshot.data().count;
   }
 
-  async getSnapshots(references: DocumentReference[]): Promise<DocumentSnapshot[]> {
-    return references.length === 0 ? [] : this.applyTimeout(this.firestore.getAll(...references));
+  getSnapshots(references: DocumentReference[]): Promise<DocumentSnapshot[]> {
+    return Promise.all(references.map((reference) => this.loader.load(reference)));
   }
 
   async querySnapshots(collection: Collection<StoredDocument>, buildQuery?: QueryBuilder): Promise<DocumentSnapshot[]> {

@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import { defineCollection, getSourcesCollection } from '@/domain/collections';
 import { type FieldMapping, fieldMappingSchema } from '@/domain/field-mapping';
@@ -44,12 +45,24 @@ export async function regenerateToken(transaction: Transaction, source: Source):
   createCredential(transaction, source, fieldMapping);
 }
 
+/**
+ * The source that each recently used token belongs to, which never changes. Knowing it lets a request read the source
+ * together with the credential instead of after it. The credential is still read, so a revoked token fails at once.
+ */
+const sourceKeyByTokenHash = new LRUCache<string, Pick<SourceCredential, 'teamId' | 'sourceId'>>({ max: 10_000 });
+
 export async function findSourceByToken(
   reader: Reader,
   token: string,
 ): Promise<{ source: Source; credential: SourceCredential } | null> {
-  const credential = await reader.get(sourceCredentialsCollection, hashParts(token));
-  const source = credential && (await reader.get(getSourcesCollection(credential.teamId), credential.sourceId));
+  const tokenHash = hashParts(token);
+  const credentialRead = reader.get(sourceCredentialsCollection, tokenHash);
+  const sourceKey = sourceKeyByTokenHash.get(tokenHash) ?? (await credentialRead);
+  if (!sourceKey) return null;
+  const { teamId, sourceId } = sourceKey;
+  sourceKeyByTokenHash.set(tokenHash, { teamId, sourceId });
+
+  const [credential, source] = await Promise.all([credentialRead, reader.get(getSourcesCollection(teamId), sourceId)]);
   return source && credential && { source, credential };
 }
 
