@@ -6,6 +6,7 @@ import { useLiveSession } from '@/hooks/session/useLiveSession';
 import { useOnDuty } from '@/hooks/session/useOnDuty';
 import { SessionContext } from '@/hooks/session/useSession';
 import { UserStorageContext } from '@/hooks/session/useUserStorage';
+import { delayCacheMisses } from '@/lib/firestore/delay-cache-misses';
 import { createLiveCache, LiveCacheContext } from '@/lib/firestore/live-cache';
 import { createFirestoreListen } from '@/lib/firestore/live-request';
 import { useServices } from '@/lib/services/app-services';
@@ -20,7 +21,7 @@ interface SessionProviderProps {
 export function SessionProvider({ userId, children }: SessionProviderProps) {
   const { firestore } = useServices();
   const [storage] = useState(() => createUserStorage(userId));
-  const [liveCache] = useState(() => createLiveCache(createFirestoreListen(firestore), storage));
+  const [liveCache] = useState(() => createLiveCache(delayCacheMisses(createFirestoreListen(firestore)), storage));
 
   return (
     <UserStorageContext value={storage}>

@@ -1,11 +1,11 @@
 import NetInfo from '@react-native-community/netinfo';
-import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { useEffect } from 'react';
 import { getTimeEndpoint } from '@/domain/api/health-endpoints';
 import { syncServerClock } from '@/lib/api/sync-server-clock';
-import { onAppForeground } from '@/lib/app-state';
+import { onAppForeground, onReconnectOrForeground } from '@/lib/app-state';
+import { restartNetwork } from '@/lib/firestore/restart-network';
 import { useServices } from '@/lib/services/app-services';
-import { onReconnect, useConnectivityStore } from '@/lib/stores/connectivity-store';
+import { useConnectivityStore } from '@/lib/stores/connectivity-store';
 
 /** Tracks whether the API is reachable, and keeps Firestore's connection and the server clock current. */
 export function useConnection(): void {
@@ -24,14 +24,16 @@ export function useConnection(): void {
     });
   }, [apiUrl]);
 
-  // Firestore's reconnect backoff reaches 60 s. Cycling its network resets the backoff.
-  useEffect(() => onReconnect(() => void disableNetwork(firestore).then(() => enableNetwork(firestore))), [firestore]);
+  // iOS reports no change of connectivity that happened in the background.
+  useEffect(() => onAppForeground(() => void NetInfo.refresh()), []);
+
+  // The system can close a background app's connections without reporting a loss of connectivity.
+  useEffect(() => onReconnectOrForeground(() => void restartNetwork(firestore)), [firestore]);
 
   useEffect(() => {
     // After a failure the stored offset applies until the next attempt.
     const syncClock = () => void syncServerClock(api).catch(() => undefined);
     syncClock();
-    const subscriptions = [onReconnect(syncClock), onAppForeground(syncClock)];
-    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    return onReconnectOrForeground(syncClock);
   }, [api]);
 }

@@ -1,7 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { disableNetwork } from 'firebase/firestore';
 import { Linking } from 'react-native';
 import { server } from '@/__tests__/support/app/app-server';
+import { returnToForeground } from '@/__tests__/support/app/foreground';
 import { launchApp } from '@/__tests__/support/app/launch-app';
 import { createAlertEndpoint, getAlertEndpoint } from '@/domain/api/alert-endpoints';
 import type { AppServices } from '@/lib/services/app-services';
@@ -37,6 +39,24 @@ test('shows changes that it missed once it reconnects', async () => {
 
   expect(await screen.findByText('Night crew')).toBeOnTheScreen();
   expect(screen.queryByText('Offline')).toBeNull();
+});
+
+test('reconnects on return to the foreground after the system cut its connection', async () => {
+  const { app, team } = await launchAsMember();
+  await disableNetwork(app.getServices().firestore);
+  await server.updateDocument(`teams/${team.teamId}`, { name: 'Night crew' });
+
+  returnToForeground();
+
+  expect(await screen.findByText('Night crew')).toBeOnTheScreen();
+});
+
+test('opens a tab on a slow press', async () => {
+  const { app } = await launchAsMember();
+
+  await userEvent.longPress(await screen.findByLabelText('Duty tab'), { duration: 600 });
+
+  expect(app.getRoute()?.name).toBe('Duty');
 });
 
 test('signs a removed member out and erases the team data', async () => {
@@ -110,6 +130,22 @@ describe('sign-out', () => {
 
     expect(await screen.findByText(/discards 1 action/)).toBeOnTheScreen();
     expect(app.getServices().auth.currentUser).not.toBeNull();
+  });
+
+  test('invalidates the push token on reconnect after a sign-out in airplane mode', async () => {
+    const { app } = await launchAsMember();
+    await app.waitForPushToken();
+    const unregister = jest.spyOn(app.push, 'unregister').mockRejectedValue(new Error('SERVICE_NOT_AVAILABLE'));
+    await app.setAirplaneMode(true);
+    await pressSignOut(app);
+    await waitFor(() => expect(unregister).toHaveBeenCalled());
+    await app.restart();
+    await screen.findByText('Rousewell');
+    unregister.mockClear().mockResolvedValue();
+
+    await app.setAirplaneMode(false);
+
+    await waitFor(() => expect(unregister).toHaveBeenCalled());
   });
 
   test('unregisters the phone and leaves no team data on it', async () => {

@@ -54,7 +54,11 @@ export function TabNavigator() {
   return (
     <Tab.Navigator
       screenLayout={renderScreenLayout}
-      screenListeners={{ tabPress: () => playHaptic('selection') }}
+      screenListeners={({ navigation, route }) => ({
+        tabPress: () => playHaptic('selection'),
+        // A touch of 500 ms, which is common with gloves, is reported only as a long press.
+        tabLongPress: () => navigation.navigate(route.name),
+      })}
       screenOptions={{
         headerShown: false,
         tabBarLabelPosition: 'below-icon',

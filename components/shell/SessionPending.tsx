@@ -1,19 +1,18 @@
+import { signOut } from 'firebase/auth';
 import { Button, Column, ErrorState, Skeleton, SkeletonList } from '@/components/ui';
-import { useUserStorage } from '@/hooks/session/useUserStorage';
 import { useServices } from '@/lib/services/app-services';
-import { endSession } from '@/lib/session/end-session';
 import { PlainScreen } from './PlainScreen';
 
 /** Shown between sign-in and the first answer about the member and the team. */
 export function SessionPending({ error, onRetry }: { error: Error | null; onRetry(): void }) {
-  const services = useServices();
-  const storage = useUserStorage();
+  const { auth } = useServices();
 
   if (error) {
     return (
       <PlainScreen>
         <ErrorState title="Your team didn't load" message={error.message} onRetry={onRetry} />
-        <Button label="Sign out" variant="secondary" onPress={() => void endSession(services, storage, null)} />
+        {/* Unlike `endSession`, this keeps queued actions, since this screen cannot ask about them. */}
+        <Button label="Sign out" variant="secondary" onPress={() => void signOut(auth)} />
       </PlainScreen>
     );
   }

@@ -1,12 +1,11 @@
 import { useEffect, useMemo } from 'react';
 import { useSession } from '@/hooks/session/useSession';
 import { useUserStorage } from '@/hooks/session/useUserStorage';
-import { onAppForeground } from '@/lib/app-state';
+import { onReconnectOrForeground } from '@/lib/app-state';
 import { useLiveCache } from '@/lib/firestore/live-cache';
 import { createUserOutbox } from '@/lib/outbox/create-user-outbox';
 import type { Outbox } from '@/lib/outbox/outbox';
 import { useServices } from '@/lib/services/app-services';
-import { onReconnect } from '@/lib/stores/connectivity-store';
 
 /** Creates the signed-in member's outbox, and runs it while the caller is mounted. */
 export function useRunningOutbox(): Outbox {
@@ -21,9 +20,9 @@ export function useRunningOutbox(): Outbox {
 
   useEffect(() => {
     void outbox.start();
-    const subscriptions = [onReconnect(outbox.flush), onAppForeground(outbox.flush)];
+    const unsubscribe = onReconnectOrForeground(outbox.flush);
     return () => {
-      subscriptions.forEach((unsubscribe) => unsubscribe());
+      unsubscribe();
       outbox.stop();
     };
   }, [outbox]);

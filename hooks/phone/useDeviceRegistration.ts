@@ -5,9 +5,8 @@ import { Platform } from 'react-native';
 import { registerDeviceEndpoint } from '@/domain/api/device-endpoints';
 import type { Device } from '@/domain/device';
 import { MINUTE_MS } from '@/domain/primitives';
-import { onAppForeground } from '@/lib/app-state';
+import { onReconnectOrForeground } from '@/lib/app-state';
 import { useServices } from '@/lib/services/app-services';
-import { onReconnect } from '@/lib/stores/connectivity-store';
 import { usePushToken, useRefreshPushState } from './phone-queries';
 import { useInstallation } from './useInstallation';
 import { REGISTRATION_MUTATION_KEY, useThisPhone } from './useThisPhone';
@@ -19,7 +18,7 @@ function usePushStateRefresh(hasFailed: boolean): void {
   const refresh = useRefreshPushState();
 
   useEffect(() => {
-    const subscriptions = [push.onTokenChange(refresh), onReconnect(refresh), onAppForeground(refresh)];
+    const subscriptions = [push.onTokenChange(refresh), onReconnectOrForeground(refresh)];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }, [push, refresh]);
 

@@ -4,6 +4,7 @@ import { OUTBOX_STORAGE_KEY } from '@/lib/outbox/outbox-storage';
 import type { AppServices } from '@/lib/services/app-services';
 import { type SignOutReason, useSignOutStore } from '@/lib/stores/sign-out-store';
 import { createUserStorage, type UserStorage } from '@/lib/user-storage';
+import { unregisterPush } from './push-unregistration';
 
 /** Signs out, and erases the user's storage including queued actions. */
 export async function endSession(services: AppServices, storage: UserStorage, reason: SignOutReason): Promise<void> {
@@ -19,7 +20,7 @@ export async function endSession(services: AppServices, storage: UserStorage, re
 export async function clearTeamData(services: AppServices, userId: string): Promise<void> {
   await Promise.allSettled([
     createUserStorage(userId).erase([OUTBOX_STORAGE_KEY]),
-    services.push.unregister(),
+    unregisterPush(services.push),
     Image.clearMemoryCache(),
     Image.clearDiskCache(),
   ]);

@@ -9,6 +9,7 @@ const getState = () => ({ isConnected, isInternetReachable: isConnected });
 
 export const netInfoMock = {
   configure: () => undefined,
+  refresh: async () => getState(),
   addEventListener(listener: NetInfoListener) {
     listeners.add(listener);
     listener(getState());
