@@ -1,5 +1,5 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Keyboard, Linking } from 'react-native';
 import {
   createAlertTeam,
   getStoredAlert,
@@ -9,6 +9,7 @@ import {
   raiseAlert,
 } from '@/__tests__/support/app/alert-driver';
 import { server } from '@/__tests__/support/app/app-server';
+import { pressBackButton } from '@/__tests__/support/app/back-button';
 import { launchApp } from '@/__tests__/support/app/launch-app';
 import { createQueuedAlertAction } from '@/__tests__/support/queued-alert';
 import type { SampleTeamOptions } from '@/dev/server/create-sample-team';
@@ -81,6 +82,38 @@ test('closes after a confirmation, and then offers no status change', async () =
   await waitFor(() => expect(screen.queryByLabelText('More actions')).toBeNull());
   expect(screen.queryByLabelText('Acknowledge')).toBeNull();
   expect((await getStoredAlert(team, alertId)).status).toBe('closed');
+});
+
+describe('the Close confirmation', () => {
+  test('does not cover another alert that a notification opens', async () => {
+    const { app, team } = await launchOnDetail();
+    await pressControl('Close');
+    await screen.findByText('Close this alert?');
+
+    await app.navigate('AlertDetail', { alertId: await raiseAlert(team, { title: 'Boiler down' }) });
+
+    await waitFor(() => expect(screen.queryByText('Close this alert?')).toBeNull());
+  });
+
+  test("is dismissed by Android's back button, which leaves the alert open", async () => {
+    const { app } = await launchOnDetail();
+    await pressControl('Close');
+
+    pressBackButton();
+
+    expect(screen.queryByText('Close this alert?')).toBeNull();
+    expect(app.getRoute()?.name).toBe('AlertDetail');
+  });
+
+  test('dismisses the keyboard, which would cover it', async () => {
+    await launchOnDetail();
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+    await pressControl('Close');
+
+    expect(dismissKeyboard).toHaveBeenCalled();
+    dismissKeyboard.mockRestore();
+  });
 });
 
 describe('annotations', () => {
@@ -174,6 +207,22 @@ describe('offline', () => {
     await openAlert(TITLE);
 
     expect(await screen.findByText('Push sent to you')).toBeOnTheScreen();
+  });
+
+  test('records a view although the stored alert predates a rise in severity', async () => {
+    const { app, team, ana, alertId } = await launchOnDetail();
+    const expectView = () =>
+      waitFor(async () => expect((await getStoredAlert(team, alertId)).viewedUserIds).toEqual([ana.userId]));
+    await expectView();
+    await screen.findByText('Opened by you');
+    await app.setAirplaneMode(true);
+    await server.updateDocument(`teams/${team.teamId}/alerts/${alertId}`, { severity: 'critical', viewedUserIds: [] });
+    await app.restart();
+    await openAlert(TITLE);
+
+    await app.setAirplaneMode(false);
+
+    await expectView();
   });
 
   test('reports a queued action that the server rejects, and shows the actual state', async () => {

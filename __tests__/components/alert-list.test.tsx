@@ -10,6 +10,7 @@ import {
   storeHistory,
 } from '@/__tests__/support/app/alert-driver';
 import { server } from '@/__tests__/support/app/app-server';
+import { pressBackButton } from '@/__tests__/support/app/back-button';
 import { launchApp } from '@/__tests__/support/app/launch-app';
 import * as textModule from '@/components/ui/Text';
 import { acknowledgeAlertEndpoint } from '@/domain/api/alert-endpoints';
@@ -182,6 +183,30 @@ test('acknowledges the open alerts of a selection', async () => {
   await pressControl('Acknowledge 2');
 
   expect(await screen.findByLabelText('Open: 0')).toBeOnTheScreen();
+});
+
+describe("Android's back button", () => {
+  test('closes the search', async () => {
+    await launchWithAlerts();
+    await searchAlerts('kuhlhaus');
+    await expectNoRow('Disk full');
+
+    pressBackButton();
+
+    expect(await findRow('Disk full')).toBeOnTheScreen();
+  });
+
+  test('cancels a selection before it closes the search', async () => {
+    await launchWithAlerts();
+    await searchAlerts('kuhlhaus');
+    await userEvent.longPress(await findRow('Pump stopped'));
+    await screen.findByText('1 selected');
+
+    pressBackButton();
+
+    expect(screen.queryByText('1 selected')).toBeNull();
+    expect(screen.getByDisplayValue('kuhlhaus')).toBeOnTheScreen();
+  });
 });
 
 test('filters the stored list after a restart in airplane mode', async () => {

@@ -1,3 +1,4 @@
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Toast } from '@/components/ui';
 import { dismissToast, useToastStore } from '@/lib/stores/toast-store';
 
@@ -5,14 +6,23 @@ const TONES = { info: 'neutral', success: 'success', error: 'critical' } as cons
 
 export function ToastHost() {
   const toast = useToastStore((state) => state.toast);
-  if (!toast) return null;
+
+  // It stays mounted without a toast, because it does not avoid a keyboard that opened before it mounted.
   return (
-    <Toast
-      key={toast.id}
-      message={toast.message}
-      tone={TONES[toast.tone]}
-      action={toast.action}
-      onDismiss={dismissToast}
-    />
+    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
+      <View style={styles.layer}>
+        {toast && (
+          <Toast
+            key={toast.id}
+            message={toast.message}
+            tone={TONES[toast.tone]}
+            action={toast.action}
+            onDismiss={dismissToast}
+          />
+        )}
+      </View>
+    </KeyboardAvoidingView>
   );
 }
+
+const styles = StyleSheet.create({ layer: { flex: 1, pointerEvents: 'box-none' } });

@@ -4,10 +4,10 @@ import { useController, useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Button, Column, type IconName, IconTile, StackScreen, Text, TextField } from '@/components/ui';
 import { CODE_LENGTH, CODE_LIFETIME_MINUTES, codeFormSchema, extractCode } from '@/domain/one-time-code';
-import { useBackButton } from '@/hooks/accounts/useBackButton';
 import { getErrorMessage } from '@/lib/api/api-error';
 import { applyServerErrors } from '@/lib/api/form-errors';
 import { playHaptic } from '@/lib/haptics';
+import { useBackButton } from '@/lib/navigation/useBackButton';
 import { ResendButton } from './ResendButton';
 import { RetryBanner } from './RetryBanner';
 

@@ -1,6 +1,6 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 import {
-  BackHandler,
+  Keyboard,
   KeyboardAvoidingView,
   Pressable,
   StyleSheet,
@@ -11,6 +11,8 @@ import {
 import { Portal } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackButton } from '@/lib/navigation/useBackButton';
+import { useIsScreenFocused } from '@/lib/navigation/useIsScreenFocused';
 import { useAppTheme } from '@/lib/theme/theme';
 import { motion, spacing } from '@/lib/theme/tokens';
 
@@ -31,23 +33,21 @@ interface OverlayProps {
 export function Overlay({ title, position, onDismiss, panelStyle, children }: OverlayProps) {
   const { backdrop } = useAppTheme().colors;
   const { top } = useSafeAreaInsets();
+  // A notification can open another alert, and a dialog about this one must not appear to be about that one.
+  const isFocused = useIsScreenFocused();
   const progress = useSharedValue(0);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: (1 - progress.get()) * SLIDE_DISTANCE }] }));
 
   useEffect(() => progress.set(withTiming(1, { duration: motion.fastMs })), [progress]);
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onDismiss();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onDismiss]);
+  // A keyboard that is already open would cover the panel. This runs before a field in the panel takes the focus.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+  useBackButton(onDismiss);
 
   return (
     <Portal>
-      <View aria-modal onAccessibilityEscape={onDismiss} style={StyleSheet.absoluteFill}>
+      <View aria-modal onAccessibilityEscape={onDismiss} style={[StyleSheet.absoluteFill, !isFocused && styles.hidden]}>
         <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: backdrop }, backdropStyle]} />
         <KeyboardAvoidingView
           behavior="padding"
@@ -64,6 +64,7 @@ export function Overlay({ title, position, onDismiss, panelStyle, children }: Ov
 }
 
 const styles = StyleSheet.create({
+  hidden: { display: 'none' },
   container: { flex: 1 },
   panel: { flexShrink: 1 },
 });

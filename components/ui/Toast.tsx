@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { radii, spacing } from '@/lib/theme/tokens';
 import type { Tone } from '@/lib/theme/tones';
@@ -29,6 +30,11 @@ interface ToastProps {
 }
 
 export function Toast({ message, tone = 'neutral', action, onDismiss, bottomOffset = FOOTER_CLEARANCE }: ToastProps) {
+  // The Snackbar is a live region, which only Android announces.
+  useEffect(() => {
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   return (
     <Snackbar
       visible

@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { NavigationContext, useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
 import { ConfirmDialog } from './ConfirmDialog';
 
@@ -9,19 +9,22 @@ export function UnsavedChangesGuard({ hasChanges }: { hasChanges: boolean }) {
   usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
 
   if (blockedAction === null) return null;
+  // An action that removes several screens can be blocked by a covered one, so the dialog belongs to no screen.
   return (
-    <ConfirmDialog
-      isVisible
-      isDestructive
-      title="Discard your changes?"
-      message="What you entered has not been saved."
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
-      onConfirm={() => {
-        setBlockedAction(null);
-        navigation.dispatch(blockedAction);
-      }}
-      onDismiss={() => setBlockedAction(null)}
-    />
+    <NavigationContext value={undefined}>
+      <ConfirmDialog
+        isVisible
+        isDestructive
+        title="Discard your changes?"
+        message="What you entered has not been saved."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        onConfirm={() => {
+          setBlockedAction(null);
+          navigation.dispatch(blockedAction);
+        }}
+        onDismiss={() => setBlockedAction(null)}
+      />
+    </NavigationContext>
   );
 }

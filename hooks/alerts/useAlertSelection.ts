@@ -1,8 +1,7 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { BackHandler } from 'react-native';
 import type { Alert } from '@/domain/alert';
 import { playHaptic } from '@/lib/haptics';
+import { useBackButton } from '@/lib/navigation/useBackButton';
 
 /** Multi-select over `alerts`. An alert that is closed or leaves the list also leaves the selection. */
 export function useAlertSelection(alerts: readonly Alert[]) {
@@ -17,16 +16,8 @@ export function useAlertSelection(alerts: readonly Alert[]) {
     setSelectedIds((ids) => (ids.includes(alertId) ? ids.filter((id) => id !== alertId) : [...ids, alertId]));
   }, []);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSelecting) return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setSelectedIds([]);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isSelecting]),
-  );
+  const clearSelection = () => setSelectedIds([]);
+  useBackButton(clearSelection, isSelecting);
 
   return {
     selectedIds,
@@ -34,6 +25,6 @@ export function useAlertSelection(alerts: readonly Alert[]) {
     isSelecting,
     toggleAlert,
     selectAll: () => setSelectedIds(selectableAlerts.map(({ id }) => id)),
-    clearSelection: () => setSelectedIds([]),
+    clearSelection,
   };
 }

@@ -1,5 +1,6 @@
 import { type Alert, type AlertStatus, getAlertOwnerId } from '@/domain/alert';
 import type { Severity } from '@/domain/severity';
+import { matchesSearch } from '@/lib/search-text';
 
 export interface AlertFilter {
   status: AlertStatus | 'all';
@@ -23,14 +24,14 @@ export function hasLocalCriteria(filter: AlertFilter): boolean {
 }
 
 export function filterAlerts(alerts: readonly Alert[], filter: AlertFilter, userId: string): Alert[] {
-  const searchTerms = normalizeText(filter.searchText).split(/\s+/).filter(Boolean);
+  const hasSearchText = filter.searchText.trim() !== '';
   return alerts.filter(
     (alert) =>
       isVisibleTo(alert, userId) &&
       (filter.status === 'all' || alert.status === filter.status) &&
       (filter.severity === null || alert.severity === filter.severity) &&
       (!filter.isMineOnly || getAlertOwnerId(alert) === userId) &&
-      (searchTerms.length === 0 || containsTerms(alert, searchTerms)),
+      (!hasSearchText || matchesSearch(getSearchedFields(alert), filter.searchText)),
   );
 }
 
@@ -40,17 +41,6 @@ export function mergeAlerts(...lists: (readonly Alert[] | undefined)[]): Alert[]
   return [...alertsById.values()].sort((a, b) => b.createdAt.getTime() - a.createdAt.getTime());
 }
 
-function containsTerms({ title, text, sourceName, category, params }: Alert, terms: string[]): boolean {
-  const content = normalizeText(
-    [title, text, sourceName, category, ...params.flatMap(({ key, value }) => [key, value])].join('\n'),
-  );
-  return terms.every((term) => content.includes(term));
-}
-
-/** Removes case and diacritics. */
-function normalizeText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
+function getSearchedFields({ title, text, sourceName, category, params }: Alert): string[] {
+  return [title, text, sourceName, category, ...params.flatMap(({ key, value }) => [key, value])];
 }

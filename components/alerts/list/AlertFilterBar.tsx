@@ -3,6 +3,7 @@ import { Chip, Column, IconButton, Row, SearchField, SegmentedControl } from '@/
 import { SEVERITIES, SEVERITY_LABELS } from '@/domain/severity';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { type AlertFilter, EMPTY_FILTER, hasLocalCriteria } from '@/lib/alerts/alert-filter';
+import { useBackButton } from '@/lib/navigation/useBackButton';
 
 const STATUS_OPTIONS = [
   { value: 'open', label: 'Open' },
@@ -24,6 +25,8 @@ export function AlertFilterBar({ filter, onChange }: { filter: AlertFilter; onCh
     setIsSearchOpen(!isExpanded);
     if (isExpanded) onChange({ ...EMPTY_FILTER, status: filter.status });
   }
+
+  useBackButton(toggleSearch, isExpanded);
 
   function changeCriteria(criteria: Partial<AlertFilter>) {
     setIsSearchOpen(true);
