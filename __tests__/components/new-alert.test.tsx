@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { createAlertTeam, pressControl } from '@/__tests__/support/app/alert-driver';
 import { server } from '@/__tests__/support/app/app-server';
@@ -16,6 +16,7 @@ import {
   setLocationPermission,
 } from '@/__tests__/support/app/location-mock';
 import { imagePickerMock, setPendingPhoto } from '@/__tests__/support/app/photo-mocks';
+import { navigationRef } from '@/app/navigation/navigation-ref';
 import type { SampleTeam, SampleTeamOptions } from '@/dev/server/create-sample-team';
 import { MAX_TEXT_LENGTH } from '@/domain/alert';
 import { getPresetsEndpoint } from '@/domain/api/preset-endpoints';
@@ -172,6 +173,17 @@ describe('the location', () => {
     await pressControl('Allow location');
 
     expect(await screen.findByText('Your location is attached')).toBeOnTheScreen();
+  });
+
+  test('when slow leaves a screen that opened meanwhile in front of the sent alert', async () => {
+    deferPosition();
+    const { team } = await openNewAlert();
+    fireEvent.press(screen.getByLabelText('Send Leak'));
+
+    act(() => navigationRef.navigate('Settings'));
+
+    await expectOnlyAlert(team, { lat: null });
+    expect(navigationRef.getRootState()?.routes.map(({ name }) => name)).toEqual(['Tabs', 'AlertDetail', 'Settings']);
   });
 
   test('when slow is attached after the alert was sent', async () => {

@@ -22,8 +22,9 @@ export function useSendAlert(location: Omit<RaiseAlertDependencies, 'enqueue'>) 
 
     const alertId = generateId();
     if (await raiseAlert(alertId, alert, { ...location, enqueue })) {
-      // The member may have closed the screen while the alert waited for a position.
-      if (navigation.isFocused()) navigation.dispatch(StackActions.replace('AlertDetail', { alertId }));
+      // While the alert waited for a position, this screen may have been covered or closed. With a `target` the action
+      // replaces this screen if it is still in the stack, and never the focused one.
+      navigation.dispatch(({ key }) => ({ ...StackActions.replace('AlertDetail', { alertId }), target: key }));
       return true;
     }
     isLocked.current = false;
