@@ -1,5 +1,5 @@
 import { darkPalette, lightPalette } from '@/lib/theme/palettes';
-import { AVATAR_COLORS, DUTY_GRADIENT } from '@/lib/theme/tokens';
+import { AVATAR_COLORS, DUTY_GRADIENT, FORMER_MEMBER_COLOR } from '@/lib/theme/tokens';
 import { createTones } from '@/lib/theme/tones';
 
 const MIN_CONTRAST = 4.5;
@@ -48,7 +48,8 @@ describe.each([
       [`textMuted on ${toneName} header`, textMuted, tone.header],
     );
   }
-  for (const color of [...AVATAR_COLORS, ...DUTY_GRADIENT]) pairs.push([`onFill on ${color}`, onFill, color]);
+  for (const color of [...AVATAR_COLORS, FORMER_MEMBER_COLOR, ...DUTY_GRADIENT])
+    pairs.push([`onFill on ${color}`, onFill, color]);
 
   test.each(pairs)('%s has a contrast of at least 4.5', (_description, foreground, surface) => {
     expect(getContrast(foreground, surface)).toBeGreaterThanOrEqual(MIN_CONTRAST);

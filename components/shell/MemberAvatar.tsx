@@ -1,5 +1,6 @@
 import { Avatar } from '@/components/ui';
 import type { Member } from '@/domain/member';
+import { useMembers } from '@/hooks/session/useMembers';
 import { useMediaSource } from '@/hooks/useMediaSource';
 import type { Tone } from '@/lib/theme/tones';
 
@@ -10,6 +11,9 @@ interface MemberAvatarProps {
 }
 
 export function MemberAvatar({ member, ...props }: MemberAvatarProps) {
+  const backgroundColor = useMembers().getMemberColor(member.id);
   const { data: source } = useMediaSource(member.photoUrl);
-  return <Avatar {...props} id={member.id} name={member.displayName} source={source} />;
+  return (
+    <Avatar {...props} id={member.id} name={member.displayName} backgroundColor={backgroundColor} source={source} />
+  );
 }

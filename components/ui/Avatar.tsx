@@ -3,26 +3,26 @@ import { View } from 'react-native';
 import { getInitials } from '@/lib/format/words';
 import { useAppTheme } from '@/lib/theme/theme';
 import { createThemedStyles } from '@/lib/theme/themed-styles';
-import { getAvatarColor, radii } from '@/lib/theme/tokens';
+import { radii } from '@/lib/theme/tokens';
 import type { Tone } from '@/lib/theme/tones';
 import { Text } from './Text';
 
 interface AvatarProps {
-  /** Selects the background colour. */
   id: string;
   name: string;
+  backgroundColor: string;
   size?: number;
   /** Drawn over the initials, which stay visible while it loads or if it fails. */
   source?: ImageSource | null;
   statusTone?: Tone;
 }
 
-export function Avatar({ id, name, size = 44, source, statusTone }: AvatarProps) {
+export function Avatar({ id, name, backgroundColor, size = 44, source, statusTone }: AvatarProps) {
   const styles = useStyles();
   const { tones } = useAppTheme();
   const initialsStyle = { fontSize: Math.round(size * 0.36), lineHeight: Math.round(size * 0.5) };
   return (
-    <View style={[styles.circle, { width: size, height: size, backgroundColor: getAvatarColor(id) }]}>
+    <View style={[styles.circle, { width: size, height: size, backgroundColor }]}>
       <Text variant="bodyStrong" color="onFill" allowFontScaling={false} aria-hidden style={initialsStyle}>
         {getInitials(name)}
       </Text>

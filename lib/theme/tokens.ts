@@ -24,10 +24,14 @@ export const typography = {
 
 export const DUTY_GRADIENT = ['#047857', '#064e3b'] as const;
 
-export const AVATAR_COLORS = ['#4f46e5', '#0e7490', '#be185d', '#4d7c0f', '#b45309', '#475569', '#7e22ce'] as const;
-
-/** Returns the same background colour for `id` on every phone and in both colour schemes. */
-export function getAvatarColor(id: string): string {
-  const hash = [...id].reduce((sum, character) => (sum * 31 + character.charCodeAt(0)) % 1_000_003, 0);
-  return AVATAR_COLORS[hash % AVATAR_COLORS.length] ?? AVATAR_COLORS[0];
-}
+export const AVATAR_COLORS = [
+  '#4f46e5',
+  '#0e7490',
+  '#be185d',
+  '#4d7c0f',
+  '#b45309',
+  '#7e22ce',
+  '#0369a1',
+  '#78350f',
+] as const;
+export const FORMER_MEMBER_COLOR = '#475569';

@@ -5,10 +5,11 @@ import { HOUR_MS } from '@/domain/primitives';
 import { addCalendarDays, getDaysPeriod, type Zone } from '@/domain/zone';
 import { formatCalendarDate } from '@/domain/zone-format';
 import type { ScheduleWeek } from '@/hooks/duty/useScheduleWeek';
+import { useMembers } from '@/hooks/session/useMembers';
 import { WEEKDAY_NAMES } from '@/lib/duty/schedule-text';
 import { useAppTheme } from '@/lib/theme/theme';
 import { createThemedStyles } from '@/lib/theme/themed-styles';
-import { getAvatarColor, radii, spacing } from '@/lib/theme/tokens';
+import { radii, spacing } from '@/lib/theme/tokens';
 
 interface WeekStripProps {
   zone: Zone;
@@ -30,12 +31,13 @@ export function WeekStrip({ zone, week }: WeekStripProps) {
 function DayCell({ zone, week, date }: WeekStripProps & { date: string }) {
   const styles = useStyles();
   const { colors } = useAppTheme();
+  const { getMemberColor } = useMembers();
   const day = getDaysPeriod(zone, date, 1);
   const isSelected = date === week.selectedDate;
   const hasGap = week.gaps.some((gap) => isOverlapping(gap, day));
   const primaryShifts = week.shifts?.filter(({ tier }) => tier === 'primary') ?? [];
   const segments = [
-    ...primaryShifts.map((shift) => ({ ...shift, color: getAvatarColor(shift.userId) })),
+    ...primaryShifts.map((shift) => ({ ...shift, color: getMemberColor(shift.userId) })),
     ...week.gaps.map((gap) => ({ ...gap, color: colors.border })),
   ].flatMap(({ color, ...period }) => {
     const part = intersectPeriods(period, day);
