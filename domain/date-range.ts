@@ -4,7 +4,9 @@ import { addCalendarDays, countCalendarDays, getDaysPeriod, getWeekStartDate, ty
 
 const MAX_RANGE_DAYS = 366;
 
-const dateSchema = z.iso.date('Use a date such as 2027-03-22').regex(/^2/, 'Choose a date in the years 2000 to 2999');
+export const dateSchema = z.iso
+  .date('Use a date such as 2027-03-22')
+  .regex(/^2/, 'Choose a date in the years 2000 to 2999');
 
 /** Calendar dates in the team's time zone. Both are included. */
 export interface DateRange {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineCollection } from './collections';
+import { dateSchema } from './date-range';
 import { periodSchema } from './period';
 import { dateTimeSchema, idSchema } from './primitives';
 import { shiftTierSchema } from './shift';
@@ -40,7 +41,7 @@ const rotationFieldsSchema = z.object({
     .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters`),
   /** In the order of their turns. */
   userIds: z.array(idSchema).min(1, 'Choose at least one member').max(MAX_MEMBER_COUNT),
-  startDate: z.iso.date('Use a date such as 2027-03-22'),
+  startDate: dateSchema,
   handoffTime: timeOfDaySchema,
   intervalDays: z.int(intervalMessage).min(1, intervalMessage).max(MAX_INTERVAL_DAYS, intervalMessage),
   /** The days on which shifts start. Null means every day. */

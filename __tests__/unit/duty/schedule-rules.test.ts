@@ -70,6 +70,7 @@ describe('a rotation', () => {
     ['userIds', { userIds: ['a'], dailyHours: [night, { start: '06:00', end: '14:00' }] }],
     ['weekdays', { weekdays: [] }],
     ['startDate', { startDate: '2027-02-30' }],
+    ['startDate', { startDate: '9999-12-31' }],
     ['handoffTime', { handoffTime: '24:00' }],
     ['intervalDays', { intervalDays: 0 }],
   ])('is refused at %s for %j', (expectedField, invalidFields) => {
