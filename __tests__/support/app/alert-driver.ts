@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { z } from 'zod';
 import type { SampleTeam, SampleTeamOptions } from '@/dev/server/create-sample-team';
 import type { Alert } from '@/domain/alert';
@@ -67,7 +67,8 @@ export const matchRow = (title: string) => new RegExp(`^${title},`);
 export const findRow = (title: string) => screen.findByLabelText(matchRow(title));
 
 export async function openAlert(title: string): Promise<void> {
-  await userEvent.press(await findRow(title));
+  // `userEvent.press` takes real time, so a slow render can turn it into a long press, which selects the row.
+  fireEvent.press(await findRow(title));
   await screen.findByLabelText('Chat about this alert');
 }
 

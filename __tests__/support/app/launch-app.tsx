@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { CommonActions } from '@react-navigation/native';
 import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { deleteApp, initializeApp } from 'firebase/app';
+import { deleteApp, initializeApp, onLog } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
-import { disableNetwork } from 'firebase/firestore';
+import { disableNetwork, type Firestore } from 'firebase/firestore';
 import { App } from '@/app/App';
 import { navigationRef } from '@/app/navigation/navigation-ref';
 import type { RootStackParamList, TabParamList } from '@/app/navigation/routes';
@@ -16,6 +16,7 @@ import { FakePushService } from '@/dev/app/FakePushService';
 import { PreviewDateTimePicker } from '@/dev/app/PreviewDateTimePicker';
 import { PreviewNightMap } from '@/dev/app/PreviewNightMap';
 import type { ApiClient } from '@/lib/api/api-client';
+import { restartNetwork } from '@/lib/firestore/restart-network';
 import type { AppServices } from '@/lib/services/app-services';
 import { useClockStore } from '@/lib/stores/clock-store';
 import { server } from './app-server';
@@ -40,6 +41,13 @@ async function killApp(): Promise<void> {
 
 afterEach(killApp);
 
+/** After the emulator has corrupted a stream (see setup-tests.ts), the SDK would wait 60 s before it reconnects. */
+function recoverFromCorruptStreams(firestore: Firestore): void {
+  onLog(({ message }) => {
+    if (message.includes('Using maximum backoff delay') && isNetworkConnected()) void restartNetwork(firestore);
+  });
+}
+
 /** Connects as a new process would: AsyncStorage is all that remains of the previous one. */
 async function startProcess() {
   await killApp();
@@ -48,6 +56,7 @@ async function startProcess() {
   const firebaseApp = initializeApp({ projectId: status.projectId, apiKey: 'emulator' });
   const connections = connectEmulators(firebaseApp, status, getReactNativePersistence(AsyncStorage));
   if (!isNetworkConnected()) await disableNetwork(connections.firestore);
+  recoverFromCorruptStreams(connections.firestore);
   stopProcess = () => deleteApp(firebaseApp);
   return connections;
 }

@@ -26,7 +26,8 @@ for (const name of ['setTimeout', 'setInterval'] as const) {
     apply(target, _, args) {
       const timer: NodeJS.Timeout = Reflect.apply(target, globalThis, args);
       timers.push(timer);
-      return timer;
+      // A response that arrives after the last test can start another one, which nothing clears.
+      return timer.unref();
     },
   });
   Object.assign(globalThis, { [name]: startTimer });
