@@ -50,7 +50,7 @@ export function StackScreen({
             {title}
           </Text>
         )}
-        <Row gap="xs" justify="flex-end" style={styles.side}>
+        <Row gap="xs" justify="flex-end" style={[styles.side, !actions && styles.emptySide]}>
           {actions}
         </Row>
       </Row>
@@ -68,6 +68,8 @@ function LeadingButton({ kind, onPress }: { kind: keyof typeof LEADING_BUTTONS; 
 const useStyles = createThemedStyles(({ colors }) => ({
   header: { minHeight: 52, paddingHorizontal: spacing.xs },
   side: { flexGrow: 1, minWidth: MIN_TOUCH_TARGET },
+  // Grows from the same width as the leading button, which centres the title.
+  emptySide: { flexBasis: MIN_TOUCH_TARGET },
   title: { flexShrink: 1 },
   footer: {
     gap: spacing.sm,
