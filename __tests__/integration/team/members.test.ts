@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns/addDays';
 import { describeResponse } from '@/__tests__/support/accounts/responses';
 import { createScheduleTeam, type ScheduleTeam } from '@/__tests__/support/duty/schedule-driver';
 import { setUpTestServer } from '@/__tests__/support/set-up-test-server';
@@ -10,10 +11,12 @@ import {
   removeMemberEndpoint,
   setMemberRoleEndpoint,
 } from '@/domain/api/team-endpoints';
+import { membersCollection } from '@/domain/collections';
 import type { Role } from '@/domain/member';
 import { runTransaction } from '@/functions/src/db/run-transaction';
 import type { Transaction } from '@/functions/src/db/transaction';
 import { findActiveMemberByEmail } from '@/functions/src/services/teams/add-member';
+import { inviteMember } from '@/functions/src/services/teams/invitations';
 import { setMemberRole } from '@/functions/src/services/teams/manage-members';
 import { listManagers } from '@/functions/src/services/teams/members';
 import { removeMember } from '@/functions/src/services/teams/remove-member';
@@ -101,6 +104,42 @@ describe('adding', () => {
     expect(describeResponse(await server.request(team.ana, addMemberEndpoint, { body: LENA }))).toBe(
       '403 sign_in_required',
     );
+  });
+});
+
+describe('the limits on adding', () => {
+  async function invite(email: string, limits: Partial<Parameters<typeof inviteMember>[3]>) {
+    const inviter = await server.context.db.getRequired(membersCollection, team.ana.userId);
+    const invitee = { ...LENA, email, role: 'responder' as const };
+    return runTransaction(server.context, (transaction) =>
+      inviteMember(transaction, inviter, invitee, { maxMemberCount: 10, maxDailyInvitationCount: 10, ...limits }),
+    );
+  }
+
+  test('of two simultaneous invitations for the last free membership, one is refused', async () => {
+    const results = await Promise.allSettled(
+      ['a@plant.example', 'b@plant.example'].map((email) => invite(email, { maxMemberCount: 4 })),
+    );
+
+    expect(results.filter(({ status }) => status === 'rejected')).toMatchObject([
+      { reason: { code: 'limit_reached', message: 'A team can have 4 members. Remove one first' } },
+    ]);
+  });
+
+  test("a removal does not reset the day's invitations", async () => {
+    const { id } = await invite(LENA.email, { maxDailyInvitationCount: 1 });
+    await server.call(team.ana, removeMemberEndpoint, { params: { userId: id } });
+
+    await expect(invite(LENA.email, { maxDailyInvitationCount: 1 })).rejects.toMatchObject({
+      code: 'too_many_invitations',
+    });
+  });
+
+  test('the next day allows further invitations', async () => {
+    await invite('a@plant.example', { maxDailyInvitationCount: 1 });
+    server.clock.set(addDays(server.clock.now(), 1));
+
+    await expect(invite(LENA.email, { maxDailyInvitationCount: 1 })).resolves.toMatchObject(LENA);
   });
 });
 

@@ -10,7 +10,7 @@ import { runTransaction } from '../db/run-transaction';
 import { setPlan } from '../services/billing/set-plan';
 import { timeZoneSchema } from '../services/duty/time-zone';
 import { createTeam } from '../services/teams/create-team';
-import { scheduleInvitation } from '../services/teams/manage-members';
+import { scheduleInvitation } from '../services/teams/invitations';
 
 export const ADMIN_USAGE = `Usage: npm run admin -- <command> [options]
 

@@ -13,8 +13,9 @@ import {
 import { membersCollection, teamsCollection } from '@/domain/collections';
 import { listPage } from '../db/list-page';
 import { implementRoute, type Route } from '../http/route';
-import { addMember } from '../services/teams/add-member';
-import { getTeamMember, scheduleInvitation, setMemberRole } from '../services/teams/manage-members';
+import { inviteMember } from '../services/teams/invitations';
+import { getTeamMember, setMemberRole } from '../services/teams/manage-members';
+import { createActiveMembersQuery } from '../services/teams/members';
 import { removeMember } from '../services/teams/remove-member';
 import { listTimeZoneOptions } from '../services/teams/time-zone-options';
 import { updateTeam } from '../services/teams/update-team';
@@ -33,24 +34,15 @@ export const teamRoutes: Route[] = [
     nextCursor: null,
   })),
 
-  implementRoute(listMembersEndpoint, ({ context, caller, query: pageQuery }) =>
-    listPage(context.db, membersCollection, pageQuery, (query) =>
-      query.where('teamId', '==', caller.teamId).where('isActive', '==', true),
-    ),
+  implementRoute(listMembersEndpoint, ({ context, caller, query }) =>
+    listPage(context.db, membersCollection, query, createActiveMembersQuery(caller.teamId)),
   ),
 
   implementRoute(getMemberEndpoint, ({ transaction, caller, params }) =>
     getTeamMember(transaction, caller.teamId, params.userId),
   ),
 
-  implementRoute(addMemberEndpoint, async ({ transaction, caller, body }) => {
-    const [team, member] = await Promise.all([
-      transaction.getRequired(teamsCollection, caller.teamId),
-      addMember(transaction, { ...body, teamId: caller.teamId }),
-    ]);
-    scheduleInvitation(transaction, team, member, caller);
-    return member;
-  }),
+  implementRoute(addMemberEndpoint, ({ transaction, caller, body }) => inviteMember(transaction, caller, body)),
 
   implementRoute(setMemberRoleEndpoint, ({ transaction, caller, params, body }) =>
     setMemberRole(transaction, caller.teamId, params.userId, body.role),

@@ -2,14 +2,20 @@ import { membersCollection } from '@/domain/collections';
 import type { Member } from '@/domain/member';
 import type { QueryBuilder, Reader } from '../../db/database';
 
+export function createActiveMembersQuery(teamId: string): QueryBuilder {
+  return (query) => query.where('teamId', '==', teamId).where('isActive', '==', true);
+}
+
+export function countActiveMembers(reader: Reader, teamId: string): Promise<number> {
+  return reader.count(membersCollection, createActiveMembersQuery(teamId));
+}
+
 export function listActiveMembers(
   reader: Reader,
   teamId: string,
   buildQuery: QueryBuilder = (query) => query,
 ): Promise<Member[]> {
-  return reader.query(membersCollection, (query) =>
-    buildQuery(query.where('teamId', '==', teamId).where('isActive', '==', true)),
-  );
+  return reader.query(membersCollection, (query) => buildQuery(createActiveMembersQuery(teamId)(query)));
 }
 
 export function listManagers(reader: Reader, teamId: string): Promise<Member[]> {
