@@ -24,7 +24,7 @@ export function ResponseFigures({ range, today }: { range: DateRange; today: str
         ) : (
           <>
             <ResponseTiles report={report} />
-            <Section title="Alerts" footer="Test alerts are not counted.">
+            <Section title="Alerts" footer="Tests of a member's own phone are not counted.">
               <Card>
                 <RangeChart
                   days={report.days.map(({ date, alertCount }) => ({ date, value: alertCount }))}

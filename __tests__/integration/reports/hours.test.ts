@@ -148,6 +148,22 @@ describe("the team's hours", () => {
     expect(members.map(({ unionMinutes }) => unionMinutes)).toEqual([480, 1440, 120]);
   });
 
+  test('count a session that ends while the members are being read', async () => {
+    const team = await createReportTeam(server);
+    await team.setDutyAt(team.ben, '03-22 08:00', true);
+    team.setClock('03-22 16:00');
+    const { db } = server.context;
+    const querySnapshots = db.querySnapshots.bind(db);
+    jest.spyOn(db, 'querySnapshots').mockImplementationOnce(async (...input) => {
+      await team.setDutyAt(team.ben, '03-22 16:00', false);
+      return querySnapshots(...input);
+    });
+
+    const { total } = await server.call(team.ana, getTeamHoursEndpoint, { query });
+
+    expect(total.sessionMinutes).toBe(480);
+  });
+
   test('list a removed member only with time in the range', async () => {
     const team = await createReportTeam(server);
     await team.recordSession(team.ben, '03-22 10:00', '03-22 10:30');
@@ -173,9 +189,9 @@ describe('the CSV export', () => {
     const { body } = await server.request(team.ana, exportHoursEndpoint, { query: createRange('03-01', '04-30') });
 
     expect(String(body).split('\r\n')).toEqual([
-      'Member,Email,Date,Time zone,Duty minutes,Scheduled minutes,Combined minutes',
-      `Ben Okafor,${team.ben.email},2027-03-31,Europe/Berlin,120,0,120`,
-      `Ben Okafor,${team.ben.email},2027-04-01,Europe/Berlin,360,0,360`,
+      'Member,Email,Date,Time zone,Duty minutes,Scheduled minutes,Combined minutes,Member ID',
+      `Ben Okafor,${team.ben.email},2027-03-31,Europe/Berlin,120,0,120,${team.ben.userId}`,
+      `Ben Okafor,${team.ben.email},2027-04-01,Europe/Berlin,360,0,360,${team.ben.userId}`,
       '',
     ]);
   });

@@ -10,7 +10,16 @@ import { createRangeTooLargeError, type ReportScope } from './report-scope';
 
 const MAX_TEAM_SESSION_COUNT = 20_000;
 const CSV_OPTIONS = { escape_formulas: true, record_delimiter: 'windows', quoted_match: /[\r\n]/ } as const;
-const CSV_HEADER = ['Member', 'Email', 'Date', 'Time zone', 'Duty minutes', 'Scheduled minutes', 'Combined minutes'];
+const CSV_HEADER = [
+  'Member',
+  'Email',
+  'Date',
+  'Time zone',
+  'Duty minutes',
+  'Scheduled minutes',
+  'Combined minutes',
+  'Member ID',
+];
 
 /** Running sessions are left out: they count from each member's `onDutySince`. */
 async function listClosedSessions({ db, teamId, period }: ReportScope): Promise<DutySession[]> {
@@ -31,8 +40,9 @@ async function mapTeamDays<Result>(
   scope: ReportScope,
   mapDays: (member: Member, days: DayHours[]) => Result,
 ): Promise<Result[]> {
-  const [members, sessions, shifts] = await Promise.all([
-    scope.db.query(membersCollection, (query) => query.where('teamId', '==', scope.teamId)),
+  // The members are read first: a session that ends between the reads is then found twice and merged, and not missed.
+  const members = await scope.db.query(membersCollection, (query) => query.where('teamId', '==', scope.teamId));
+  const [sessions, shifts] = await Promise.all([
     listClosedSessions(scope),
     listShifts(scope.db, scope.teamId, scope.period),
   ]);
@@ -55,7 +65,7 @@ export async function getTeamHours(scope: ReportScope): Promise<TeamHours> {
 
 /** Days without time have no row. The byte order mark makes Excel read the names as UTF-8. */
 export async function exportTeamHours(scope: ReportScope): Promise<string> {
-  const memberChunks = await mapTeamDays(scope, ({ displayName, email }, days) => {
+  const memberChunks = await mapTeamDays(scope, ({ id, displayName, email }, days) => {
     const rows = days
       .filter(({ unionMinutes }) => unionMinutes > 0)
       .map(({ date, sessionMinutes, scheduledMinutes, unionMinutes }) => [
@@ -66,6 +76,7 @@ export async function exportTeamHours(scope: ReportScope): Promise<string> {
         sessionMinutes,
         scheduledMinutes,
         unionMinutes,
+        id,
       ]);
     return stringify(rows, CSV_OPTIONS);
   });
