@@ -47,6 +47,20 @@ async function arrangePayload(payload: unknown): Promise<void> {
 const saveMapping = (fieldMapping: typeof BACKUP_MAPPING | null) =>
   server.call(source.ana, setFieldMappingEndpoint, { params: source.params, body: { fieldMapping } });
 
+test('the list omits a source that is deleted while it is being read', async () => {
+  const { db } = server.context;
+  const querySnapshots = db.querySnapshots.bind(db);
+  jest.spyOn(db, 'querySnapshots').mockImplementationOnce(async (...input) => {
+    const snapshots = await querySnapshots(...input);
+    await server.call(source.ana, deleteSourceEndpoint, { params: source.params });
+    return snapshots;
+  });
+
+  const { items } = await server.call(source.ana, listSourcesEndpoint);
+
+  expect(items.map(({ name }) => name)).toEqual(['Email']);
+});
+
 describe('access', () => {
   const itemEndpoints: Endpoint[] = [
     getSourceEndpoint,

@@ -24,7 +24,7 @@ import { startHeartbeat, stopHeartbeat } from '../services/sources/heartbeats';
 import { endMaintenance, startMaintenance } from '../services/sources/maintenance';
 import { getLastPayload, previewEvent } from '../services/sources/mapping-preview';
 import { getCredential, regenerateToken, sourceCredentialsCollection } from '../services/sources/source-credentials';
-import { getSourceDetails } from '../services/sources/source-details';
+import { getSourceDetails, listSourceDetails } from '../services/sources/source-details';
 import { getTeamSource, updateSource } from '../services/sources/source-documents';
 import { raiseTestAlert } from '../services/sources/test-alert';
 import { apiKeyRoutes } from './api-key-routes';
@@ -35,7 +35,7 @@ export const sourceRoutes: Route[] = [
   implementRoute(listSourcesEndpoint, async ({ context, caller, query }) => {
     const collection = getSourcesCollection(caller.teamId);
     const { items, nextCursor } = await listPage(context.db, collection, query, (sources) => sources.orderBy('name'));
-    return { items: await Promise.all(items.map((source) => getSourceDetails(context, source))), nextCursor };
+    return { items: await listSourceDetails(context, caller.teamId, items), nextCursor };
   }),
 
   implementRoute(getSourceEndpoint, async ({ context, transaction, caller, params }) =>

@@ -23,7 +23,7 @@ const sourceActivitySchema = z.object({
   lastPayload: z.object({ json: z.string(), receivedAt: dateTimeSchema }).nullable(),
   lastError: sourceErrorSchema.nullable(),
 });
-type SourceActivity = z.infer<typeof sourceActivitySchema>;
+export type SourceActivity = z.infer<typeof sourceActivitySchema>;
 
 /** No client reads it: a payload can hold the sender's secrets. */
 export const sourceActivityCollection = defineCollection('sourceActivity', sourceActivitySchema);
