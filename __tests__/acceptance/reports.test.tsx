@@ -191,7 +191,7 @@ describe('a manager', () => {
 test('a responder is told that the response report is for managers', async () => {
   await openScreen((await createBerlinTeam()).ben, 'ResponseReport');
 
-  expect(await screen.findByText('Only managers see this report')).toBeOnTheScreen();
+  expect(await screen.findByText('For managers only')).toBeOnTheScreen();
 });
 
 describe('the calendar feed', () => {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { EmptyState, StackScreen } from '@/components/ui';
 
-/** Replaces a manager's form for a responder, such as a manager who is demoted while the form is open. */
+/** Replaces a manager's screen for a responder, such as a manager who is demoted while the screen is open. */
 export function ManagerOnlyScreen({ title, message }: { title: string; message: string }) {
   const navigation = useNavigation();
   return (

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import type { ScreenProps } from '@/app/navigation/routes';
-import { ManagerOnlyNotice } from '@/components/reports/ManagerOnlyNotice';
 import { MemberHoursReport } from '@/components/reports/MemberHoursReport';
 import { RangeField } from '@/components/reports/RangeField';
 import { ReportLoader } from '@/components/reports/ReportLoader';
 import { TeamHoursReport } from '@/components/reports/TeamHoursReport';
 import { TodayCard } from '@/components/reports/TodayCard';
+import { ManagerOnlyScreen } from '@/components/shell/ManagerOnlyScreen';
 import { OfflineBanner } from '@/components/shell/OfflineBanner';
 import { Button, SegmentedControl, StackScreen } from '@/components/ui';
 import { useHoursExport } from '@/hooks/reports/useHoursExport';
@@ -32,11 +32,7 @@ export function HoursScreen({ navigation, route: { params } }: ScreenProps<'Hour
   const ownTitle = isTeamView ? 'Team hours' : 'My hours';
 
   if (!isManager && userId !== member.id) {
-    return (
-      <StackScreen title="Hours">
-        <ManagerOnlyNotice />
-      </StackScreen>
-    );
+    return <ManagerOnlyScreen title="Hours" message="Your own hours are on the Duty tab." />;
   }
 
   return (
