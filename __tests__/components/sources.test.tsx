@@ -48,7 +48,7 @@ describe('Sources', () => {
 
     await app.navigate('Sources');
 
-    expect(await screen.findByText('Only managers connect tools')).toBeOnTheScreen();
+    expect(await screen.findByText('For managers only')).toBeOnTheScreen();
     expect(screen.queryByText(team.webhookUrl)).toBeNull();
   });
 
@@ -75,6 +75,17 @@ describe('Sources', () => {
 
     expect(await screen.findByRole('heading', { name: 'Grafana' })).toBeOnTheScreen();
     expect((await getSource()).name).toBe('Grafana');
+  });
+
+  test("switches a source's default category back to General", async () => {
+    const { getSource } = await openSource();
+    await pressControls('Name and defaults', 'Machine', 'Save');
+    await screen.findByText(/^Major · Machine/);
+
+    await pressControls('Name and defaults', 'General', 'Save');
+
+    await screen.findByText(/^Major · General/);
+    expect((await getSource()).defaultCategory).toBe('General');
   });
 
   test('shows the new URL after regenerating', async () => {

@@ -23,10 +23,18 @@ export function SeverityChoice({ value, onChange }: ChoiceProps<Severity>) {
   );
 }
 
-export function CategoryChoice({ value, onChange, error }: ChoiceProps<string> & { error?: string }) {
+interface CategoryChoiceProps extends ChoiceProps<string> {
+  error?: string;
+  /** Offered even if the team has no category of this name. */
+  fallbackName?: string;
+}
+
+export function CategoryChoice({ value, onChange, error, fallbackName }: CategoryChoiceProps) {
   const options = useSession().team.categories.map(({ name, icon }) => ({ value: name, label: name, icon }));
   // A draft keeps a category that a manager has since renamed or deleted.
-  const removedOptions = value && !options.some((option) => option.value === value) ? [{ value, label: value }] : [];
+  const unlistedOptions = [...new Set([fallbackName, value])].flatMap((name) =>
+    name && !options.some((option) => option.value === name) ? { value: name, label: name } : [],
+  );
   const [isExpanded, setIsExpanded] = useState(false);
   const canExpand = !isExpanded && options.length > VISIBLE_CATEGORY_COUNT;
   const Chips = isExpanded ? ChipGroup<string> : ChipScroller;
@@ -35,7 +43,7 @@ export function CategoryChoice({ value, onChange, error }: ChoiceProps<string> &
       title="Category"
       action={canExpand ? { label: `Show all ${options.length}`, onPress: () => setIsExpanded(true) } : undefined}
     >
-      <Chips label="Category" options={[...options, ...removedOptions]} value={value ?? null} onChange={onChange} />
+      <Chips label="Category" options={[...options, ...unlistedOptions]} value={value ?? null} onChange={onChange} />
       <FieldError message={error} />
     </Section>
   );

@@ -1,22 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
-import { EmptyState, Section } from '@/components/ui';
+import type { ReactNode } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { Column, EmptyState, Text } from '@/components/ui';
 import { listSourcesEndpoint } from '@/domain/api/source-endpoints';
 import { MINUTE_MS } from '@/domain/primitives';
 import { MAX_SOURCE_COUNT } from '@/domain/source';
 import { usePollingInterval } from '@/hooks/sources/usePollingInterval';
 import { useNow } from '@/hooks/useNow';
 import { useApiQuery } from '@/lib/api/useApiQuery';
+import { spacing } from '@/lib/theme/tokens';
 import { QueryPlaceholder } from './QueryPlaceholder';
 import { SourceCard } from './SourceCard';
 
-export function SourceList() {
+/** `header` scrolls with the list. */
+export function SourceList({ header }: { header: ReactNode }) {
   const navigation = useNavigation();
   const now = useNow(MINUTE_MS);
   const options = { refetchInterval: usePollingInterval(15) };
   const query = useApiQuery(listSourcesEndpoint, { query: { limit: MAX_SOURCE_COUNT } }, options);
+  const sources = query.data?.items;
 
-  if (!query.data) return <QueryPlaceholder query={query} errorTitle="Couldn't load your sources" />;
-  if (query.data.items.length === 0) {
+  function renderPlaceholder() {
+    if (!sources) return <QueryPlaceholder query={query} errorTitle="Couldn't load your sources" />;
     return (
       <EmptyState
         icon="import"
@@ -26,16 +31,45 @@ export function SourceList() {
       />
     );
   }
+
   return (
-    <Section title="Where alerts come from" footer="Anyone who has an address can raise alerts, so keep it private.">
-      {query.data.items.map((source) => (
+    <FlatList
+      data={sources}
+      extraData={now}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <Column gap="lg">
+          {header}
+          <Text variant="overline" color="textMuted" role="heading">
+            Where alerts come from
+          </Text>
+        </Column>
+      }
+      ListEmptyComponent={renderPlaceholder()}
+      ListFooterComponent={
+        sources?.length ? (
+          <Text variant="caption" color="textMuted">
+            Anyone who has an address can raise alerts, so keep it private.
+          </Text>
+        ) : null
+      }
+      renderItem={({ item }) => (
         <SourceCard
-          key={source.id}
-          source={source}
+          source={item}
           now={now}
-          onPress={() => navigation.navigate('SourceDetail', { sourceId: source.id })}
+          onPress={() => navigation.navigate('SourceDetail', { sourceId: item.id })}
         />
-      ))}
-    </Section>
+      )}
+    />
   );
 }
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xl,
+  },
+});

@@ -12,18 +12,22 @@ export function SourcesScreen({ navigation }: ScreenProps<'Sources'>) {
     <ManagerGate title="Sources">
       <StackScreen
         title="Sources"
+        isScrollable={false}
         banner={<OfflineBanner />}
         footer={<Button label="Add source" icon="plus" size="large" onPress={() => navigation.navigate('NewSource')} />}
       >
-        <ListGroup>
-          <ListRow
-            icon="stairs-up"
-            title="Escalation policy"
-            subtitle={`${formatCount(levels.length, 'level')}, for every source`}
-            onPress={() => navigation.navigate('EscalationPolicy')}
-          />
-        </ListGroup>
-        <SourceList />
+        <SourceList
+          header={
+            <ListGroup>
+              <ListRow
+                icon="stairs-up"
+                title="Escalation policy"
+                subtitle={`${formatCount(levels.length, 'level')}, for every source`}
+                onPress={() => navigation.navigate('EscalationPolicy')}
+              />
+            </ListGroup>
+          }
+        />
       </StackScreen>
     </ManagerGate>
   );
