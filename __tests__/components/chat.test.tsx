@@ -2,10 +2,14 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pasteText, pressButton } from '@/__tests__/support/accounts/screen-steps';
 import { server } from '@/__tests__/support/app/app-server';
 import { launchApp } from '@/__tests__/support/app/launch-app';
+import { recordRenderedTexts } from '@/__tests__/support/app/rendered-texts';
 import { createAlertEndpoint } from '@/domain/api/alert-endpoints';
+import { addMessageToChannel, getChatChannelsCollection } from '@/domain/chat';
 import { DAY_MS, MINUTE_MS } from '@/domain/primitives';
 import { generateId } from '@/lib/generate-id';
 import { chatMessageHandler } from '@/lib/outbox/handlers/chat-message';
+
+const renderedTexts = recordRenderedTexts();
 
 async function createTeam() {
   const { teamId, members } = await server.createTeam({ memberCount: 2 });
@@ -18,6 +22,7 @@ let team: Awaited<ReturnType<typeof createTeam>>;
 
 beforeEach(async () => {
   team = await createTeam();
+  renderedTexts.clear();
 });
 
 const listStoredMessages = () => server.getDocuments(`teams/${team.teamId}/messages`);
@@ -41,6 +46,22 @@ async function receiveMessage(...input: Parameters<typeof createBensMessage>) {
   await server.setDocuments([message]);
   await fireTrigger(message.data.id);
 }
+
+/** Stores "Line 0", the newest, to "Line <count - 1>". */
+const storeLines = (count: number) =>
+  server.setDocuments(
+    Array.from({ length: count }, (_, index) => createBensMessage(`Line ${index}`, { ageMs: (index + 1) * MINUTE_MS })),
+  );
+
+/** Stores the summaries of "Thread 0", the latest, to "Thread <count - 1>". */
+const storeThreads = (count: number) =>
+  server.setDocuments(
+    Array.from({ length: count }, (_, index) => {
+      const message = createBensMessage('Dry', { channelId: `alert-${index}`, ageMs: (index + 1) * MINUTE_MS }).data;
+      const data = addMessageToChannel(null, message, { title: `Thread ${index}`, severity: 'major' });
+      return { path: `${getChatChannelsCollection(team.teamId).path}/${data.id}`, data };
+    }),
+  );
 
 async function openChannel(channelId = team.teamId) {
   const app = await launchApp({ member: team.ana });
@@ -124,9 +145,7 @@ describe('a conversation', () => {
   });
 
   test('loads earlier messages at the end of the list', async () => {
-    await server.setDocuments(
-      Array.from({ length: 50 }, (_, index) => createBensMessage(`Line ${index}`, { ageMs: index * MINUTE_MS })),
-    );
+    await storeLines(50);
     await openChannel();
     const list = await screen.findByTestId('message-list');
     expect(list.props.data).toHaveLength(40);
@@ -143,6 +162,38 @@ describe('a conversation', () => {
     await pressButton('Open alert: Pump');
 
     expect(app.getRoute()).toMatchObject({ name: 'AlertDetail', params: { alertId } });
+  });
+});
+
+describe('rendering', () => {
+  test.each([20, 200])('the Chat tab renders 10 of %i threads', async (threadCount) => {
+    await storeThreads(threadCount);
+
+    await (await launchApp({ member: team.ana })).navigate('Tabs', { screen: 'Chat' });
+
+    await screen.findByText('Thread 0');
+    expect(new Set(renderedTexts.listMatches(/^Thread \d+$/)).size).toBe(10);
+  });
+
+  test.each([40, 400])('a conversation renders 20 of %i messages', async (messageCount) => {
+    await storeLines(messageCount);
+
+    await openChannel();
+
+    await screen.findByText('Line 0');
+    expect(new Set(renderedTexts.listMatches(/^Line \d+$/)).size).toBe(20);
+  });
+
+  test('a new message renders no earlier one again', async () => {
+    await storeLines(3);
+    await openChannel();
+    await screen.findByText('Line 0');
+    renderedTexts.clear();
+
+    await receiveMessage('Hello');
+
+    await screen.findByText('Hello');
+    expect(renderedTexts.listMatches(/^Line \d+$/)).toEqual([]);
   });
 });
 

@@ -3,8 +3,11 @@ import { Linking } from 'react-native';
 import { pasteText, pressButton } from '@/__tests__/support/accounts/screen-steps';
 import { server } from '@/__tests__/support/app/app-server';
 import { launchApp } from '@/__tests__/support/app/launch-app';
+import { recordRenderedTexts } from '@/__tests__/support/app/rendered-texts';
 import { createShiftEndpoint } from '@/domain/api/shift-endpoints';
 import { getTeamEndpoint, removeMemberEndpoint } from '@/domain/api/team-endpoints';
+
+const renderedTexts = recordRenderedTexts();
 
 /** Ana (the manager) is on duty since 03:00 UTC on Monday 22 March. Ben and Mara are off duty. */
 async function createTeam() {
@@ -23,6 +26,7 @@ let team: Awaited<ReturnType<typeof createTeam>>;
 
 beforeEach(async () => {
   team = await createTeam();
+  renderedTexts.clear();
 });
 
 async function openTeamTab(member = team.ana) {
@@ -81,6 +85,21 @@ describe('the Team tab', () => {
     await app.navigate('Tabs', { screen: 'Team' });
 
     expect(await screen.findByRole('button', { name: 'Call Ben Okafor' })).toBeOnTheScreen();
+  });
+
+  test.each([20, 200])('renders 10 of %i further members', async (memberCount) => {
+    const ben = await server.getDocument(`users/${team.ben.userId}`);
+    await server.setDocuments(
+      Array.from({ length: memberCount }, (_, index) => {
+        const data = { ...ben, id: `${team.teamId}-${index}`, displayName: `Welder ${index}`, createdAt: new Date(0) };
+        return { path: `users/${data.id}`, data };
+      }),
+    );
+
+    await (await launchApp({ member: team.ana })).navigate('Tabs', { screen: 'Team' });
+
+    await screen.findByText('Welder 0');
+    expect(new Set(renderedTexts.listMatches(/^Welder \d+$/)).size).toBe(10);
   });
 
   test('a responder is not offered Add', async () => {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { isSameDay } from 'date-fns';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { SEVERITY_ICONS } from '@/components/alerts/severity-options';
 import { Column, IconTile, Pill, Row, Text, Touchable } from '@/components/ui';
@@ -20,8 +21,13 @@ function formatMessageTime(time: Date, now: Date): string {
   return isSameDay(time, now) ? formatTime(time.getTime()) : formatDay(time.getTime(), now.getTime());
 }
 
-/** `channel` is absent while the channel has no message. */
-export function ChannelRow({ channelId, channel }: { channelId: string; channel: ChatChannel | null | undefined }) {
+interface ChannelRowProps {
+  channelId: string;
+  /** Absent while the channel has no message. */
+  channel: ChatChannel | null | undefined;
+}
+
+export const ChannelRow = memo(function ChannelRow({ channelId, channel }: ChannelRowProps) {
   const navigation = useNavigation();
   const { member, team } = useSession();
   const { getMemberName } = useMembers();
@@ -76,7 +82,7 @@ export function ChannelRow({ channelId, channel }: { channelId: string; channel:
       </Column>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { LinkedText } from '@/components/alerts/detail/LinkedText';
 import { MemberAvatar } from '@/components/shell/MemberAvatar';
@@ -33,7 +34,8 @@ function MessageState({ message: { state, sentAt }, isOwn }: { message: Conversa
   );
 }
 
-export function MessageBubble({ message }: { message: ConversationMessage }) {
+/** Takes the message's fields as props, since `buildConversation` returns new objects after every change. */
+export const MessageBubble = memo(function MessageBubble(message: ConversationMessage) {
   const styles = useStyles();
   const { membersById, getMemberName } = useMembers();
   const { userId, state, actionId, isFirstOfGroup } = message;
@@ -71,7 +73,7 @@ export function MessageBubble({ message }: { message: ConversationMessage }) {
       {state === 'failed' && actionId !== null && <FailedMessageActions actionId={actionId} />}
     </Column>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors, tones }) => ({
   firstOfGroup: { paddingTop: spacing.md },

@@ -70,7 +70,7 @@ export function MessageList({ conversation, emptyMessage, listRef }: MessageList
               <Pill label={formatDay(item.sentAt.getTime(), nowMs)} />
             </Row>
           )}
-          <MessageBubble message={item} />
+          <MessageBubble {...item} />
         </View>
       )}
     />
