@@ -18,7 +18,7 @@ const sourceCredentialSchema = z.object({
   token: z.string(),
   fieldMapping: fieldMappingSchema.nullable(),
 });
-type SourceCredential = z.infer<typeof sourceCredentialSchema>;
+export type SourceCredential = z.infer<typeof sourceCredentialSchema>;
 
 export const sourceCredentialsCollection = defineCollection('sourceCredentials', sourceCredentialSchema);
 

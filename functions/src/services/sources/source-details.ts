@@ -1,4 +1,3 @@
-import type { z } from 'zod';
 import { formatEndpointPath } from '@/domain/api/endpoint';
 import { postPingEndpoint, type SourceDetails } from '@/domain/api/source-endpoints';
 import type { Source } from '@/domain/source';
@@ -8,10 +7,9 @@ import {
   formatInboundAddress,
   formatWebhookUrl,
   getCredential,
+  type SourceCredential,
   sourceCredentialsCollection,
 } from './source-credentials';
-
-type SourceCredential = z.infer<typeof sourceCredentialsCollection.schema>;
 
 function toSourceDetails(
   config: ServerConfig,
