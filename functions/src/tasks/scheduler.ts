@@ -12,8 +12,8 @@ import { type Task, tasksCollection } from './task';
 export const SCHEDULER_WINDOW_MS = 75 * SECOND_MS;
 /** Limits reads and commits only, so that tasks which wait for a slow gateway cannot delay the others. */
 const MAX_CONCURRENT_TASK_COUNT = 64;
-/** Bounds memory. The listener receives later tasks as earlier ones are deleted. */
-const MAX_LOADED_TASK_COUNT = 5000;
+/** Enough to keep every slot busy. The listener receives later tasks as earlier ones are deleted. */
+const MAX_LOADED_TASK_COUNT = 2 * MAX_CONCURRENT_TASK_COUNT;
 
 /** Listens for `windowMs` to the tasks that are due within that window, and runs each at its due time. */
 export async function runScheduler(context: ServerContext, windowMs = SCHEDULER_WINDOW_MS): Promise<void> {

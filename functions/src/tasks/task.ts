@@ -3,6 +3,7 @@ import { defineCollection } from '@/domain/collections';
 import { dateTimeSchema } from '@/domain/primitives';
 import type { ServerContext } from '../context';
 import type { Transaction } from '../db/transaction';
+import { hashParts } from '../identifiers';
 
 const taskSchema = z.object({
   id: z.string(),
@@ -28,8 +29,9 @@ export function defineTaskType<Payload>(name: string, payloadSchema: z.ZodType<P
   return { name, payloadSchema };
 }
 
+/** Tasks with one due time run in the order of their ids. The hash mixes the teams, whose own tasks would conflict. */
 export function getTaskId(type: TaskType<unknown>, key: string): string {
-  return `${type.name}_${key}`;
+  return `${type.name}_${hashParts(key)}`;
 }
 
 /** Replaces the task of the same `type` and `key`, if there is one. `key` must be unique across teams. */
