@@ -13,10 +13,6 @@ export function formatTimeWithSeconds(timeMs: number): string {
   return format(timeMs, 'HH:mm:ss');
 }
 
-export function formatTimeRange(startMs: number, endMs: number): string {
-  return `${formatTime(startMs)} – ${formatTime(endMs)}`;
-}
-
 export function formatDate(timeMs: number): string {
   return format(timeMs, 'EEE d MMM');
 }
