@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { audienceSchema, MAX_CATEGORY_LENGTH, MAX_TITLE_LENGTH } from './alert';
-import { idSchema } from './primitives';
+import { createNameSchema, idSchema } from './primitives';
 import { severitySchema } from './severity';
 
 /** The Material Community icons that a category or template can use. */
@@ -28,11 +28,7 @@ export type PresetIcon = z.infer<typeof presetIconSchema>;
 export const MAX_TEMPLATE_COUNT = 9;
 export const MAX_CATEGORY_COUNT = 12;
 
-export const categoryNameSchema = z
-  .string()
-  .trim()
-  .min(1, 'Enter a name')
-  .max(MAX_CATEGORY_LENGTH, `Use at most ${MAX_CATEGORY_LENGTH} characters`);
+export const categoryNameSchema = createNameSchema(MAX_CATEGORY_LENGTH);
 
 export const alertTitleSchema = z
   .string('Enter a title')

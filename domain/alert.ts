@@ -86,6 +86,29 @@ export const alertSchema = z.object({
 });
 export type Alert = z.infer<typeof alertSchema>;
 
+/** The fields of an alert that nobody has been notified of, viewed or handled yet. */
+export function createInitialAlertState(createdAt: Date) {
+  return {
+    createdAt,
+    attachments: [],
+    occurrenceCount: 1,
+    lastOccurredAt: createdAt,
+    status: 'open',
+    ackBy: null,
+    ackAt: null,
+    closedBy: null,
+    closedAt: null,
+    assigneeId: null,
+    reminders: [],
+    escalationLevel: 1,
+    nextEscalationAt: null,
+    isEscalationExhausted: false,
+    isUndeliverable: false,
+    notifiedUserIds: [],
+    viewedUserIds: [],
+  } satisfies Partial<Alert>;
+}
+
 /** The member who is responsible for the alert, if any. */
 export function getAlertOwnerId(alert: Pick<Alert, 'assigneeId' | 'ackBy'>): string | null {
   return alert.assigneeId ?? alert.ackBy;

@@ -24,6 +24,10 @@ const timestampSchema = z
 /** A stored or returned time: a Firestore Timestamp, an ISO 8601 string (API, AsyncStorage) or a Date. */
 export const dateTimeSchema = z.union([timestampSchema, z.date(), isoDateTimeSchema]);
 
+export function createNameSchema(maxLength: number) {
+  return z.string('Enter a name').trim().min(1, 'Enter a name').max(maxLength, `Use at most ${maxLength} characters`);
+}
+
 export const emailSchema = z
   .string()
   .trim()

@@ -1,13 +1,10 @@
 import { z } from 'zod';
+import { createNameSchema } from './primitives';
 
 /** firestore.rules enforces the same limit. */
 const MAX_DISPLAY_NAME_LENGTH = 80;
 
-export const displayNameSchema = z
-  .string()
-  .trim()
-  .min(1, 'Enter a name')
-  .max(MAX_DISPLAY_NAME_LENGTH, `Use at most ${MAX_DISPLAY_NAME_LENGTH} characters`);
+export const displayNameSchema = createNameSchema(MAX_DISPLAY_NAME_LENGTH);
 
 /** A phone number as typed. Only the server has the numbering plans that decide whether it exists. */
 export const phoneInputSchema = z.string().trim().min(1, 'Enter your mobile number').max(64, 'This number is too long');

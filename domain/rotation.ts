@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { defineCollection } from './collections';
 import { dateSchema } from './date-range';
 import { periodSchema } from './period';
-import { dateTimeSchema, idSchema } from './primitives';
+import { createNameSchema, dateTimeSchema, idSchema } from './primitives';
 import { shiftTierSchema } from './shift';
 
 export const MAX_INTERVAL_DAYS = 30;
@@ -34,11 +34,7 @@ function hasOverlap(dailyHours: readonly DailyShift[]): boolean {
 }
 
 const rotationFieldsSchema = z.object({
-  name: z
-    .string('Enter a name')
-    .trim()
-    .min(1, 'Enter a name')
-    .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters`),
+  name: createNameSchema(MAX_NAME_LENGTH),
   /** In the order of their turns. */
   userIds: z.array(idSchema).min(1, 'Choose at least one member').max(MAX_MEMBER_COUNT),
   startDate: dateSchema,

@@ -11,7 +11,7 @@ import { updatePolicyEndpoint } from '@/domain/api/policy-endpoints';
 import { getShiftsCollection, membersCollection } from '@/domain/collections';
 import { HOUR_MS } from '@/domain/primitives';
 import type { Member } from '@/domain/member';
-import { getUtcDays, type Shift } from '@/domain/shift';
+import { createShift, type Shift } from '@/domain/shift';
 import { runTransaction } from '@/functions/src/db/run-transaction';
 import { generateId } from '@/functions/src/identifiers';
 import { describeSends } from './set-up-test-server';
@@ -93,9 +93,7 @@ export class PipelineDriver {
   ): Promise<void> {
     const nowMs = this.server.clock.now().getTime();
     const { start = new Date(nowMs - HOUR_MS), end = new Date(nowMs + HOUR_MS), tier = 'primary' } = fields;
-    const shift = { id: generateId(), teamId, userId, start, end, tier, utcDays: getUtcDays(start, end) };
-    return runTransaction(this.server.context, (transaction) =>
-      transaction.create(getShiftsCollection(teamId), { ...shift, rotationId: null, originalUserId: null }),
-    );
+    const shift = createShift({ id: generateId(), teamId, userId, start, end, tier });
+    return runTransaction(this.server.context, (transaction) => transaction.create(getShiftsCollection(teamId), shift));
   }
 }

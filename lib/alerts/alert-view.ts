@@ -1,4 +1,4 @@
-import type { Alert } from '@/domain/alert';
+import { type Alert, createInitialAlertState } from '@/domain/alert';
 import type { Member } from '@/domain/member';
 import { isQueued, type OutboxAction } from '@/lib/outbox/outbox-action';
 
@@ -59,36 +59,20 @@ export function getQueuedAlerts(actions: readonly OutboxAction[], member: Member
     .filter((action) => action.type === 'createAlert')
     .map(({ payload: { alertId, fields, location }, createdAt }) => ({
       ...fields,
+      ...createInitialAlertState(createdAt),
       id: alertId,
       teamId: member.teamId,
       lat: location?.lat ?? null,
       lon: location?.lon ?? null,
-      attachments: [],
       params: [],
       origin: 'app',
       sourceId: null,
       sourceName: member.displayName,
       createdBy: member.id,
-      createdAt,
       dedupKey: null,
-      occurrenceCount: 1,
-      lastOccurredAt: createdAt,
       testUserId: null,
-      status: 'open',
-      ackBy: null,
-      ackAt: null,
-      closedBy: null,
-      closedAt: null,
-      assigneeId: null,
-      reminders: [],
       escalationLevels: [],
-      escalationLevel: 1,
-      nextEscalationAt: null,
-      isEscalationExhausted: false,
-      isUndeliverable: false,
       suppressedUntil: null,
-      notifiedUserIds: [],
-      viewedUserIds: [],
       replyCode: '',
     }));
 }

@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import type { Alert } from '@/domain/alert';
+import { type Alert, createInitialAlertState } from '@/domain/alert';
 import { getAlertsCollection, teamsCollection } from '@/domain/collections';
 import type { Member } from '@/domain/member';
 import type { Severity } from '@/domain/severity';
@@ -27,27 +27,11 @@ function storeAlert(transaction: Transaction, team: Team, newAlert: NewAlert, ac
     testUserId: null,
     suppressedUntil: null,
     ...newAlert,
+    ...createInitialAlertState(transaction.now),
     id: newAlert.id ?? generateId(),
-    attachments: [],
     sourceName: actor.name,
     createdBy: actor.userId,
-    createdAt: transaction.now,
-    occurrenceCount: 1,
-    lastOccurredAt: transaction.now,
-    status: 'open',
-    ackBy: null,
-    ackAt: null,
-    closedBy: null,
-    closedAt: null,
-    assigneeId: null,
-    reminders: [],
     escalationLevels: team.escalationPolicy.levels,
-    escalationLevel: 1,
-    nextEscalationAt: null,
-    isEscalationExhausted: false,
-    isUndeliverable: false,
-    notifiedUserIds: [],
-    viewedUserIds: [],
     replyCode: String(randomInt(100_000, 1_000_000)),
   };
   transaction.create(getAlertsCollection(team.id), alert);

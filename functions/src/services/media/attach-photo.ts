@@ -1,8 +1,8 @@
 import type { Alert } from '@/domain/alert';
-import { getAlertsCollection } from '@/domain/collections';
 import type { Member } from '@/domain/member';
 import type { Transaction } from '../../db/transaction';
-import { ApiError, createFieldError, createNotFoundError } from '../../http/api-error';
+import { ApiError, createFieldError } from '../../http/api-error';
+import { getTeamAlert, updateAlert } from '../alerts/alert-documents';
 import { getAttachedMediaCollection } from './attached-media';
 import { getMediaCollection } from './media-collection';
 
@@ -13,12 +13,10 @@ export async function attachPhoto(
   transaction: Transaction,
   { member, alertId, mediaId }: { member: Member; alertId: string; mediaId: string },
 ): Promise<Alert> {
-  const alertsCollection = getAlertsCollection(member.teamId);
   const [alert, media] = await Promise.all([
-    transaction.get(alertsCollection, alertId),
+    getTeamAlert(transaction, member.teamId, alertId),
     transaction.get(getMediaCollection(member.teamId), mediaId),
   ]);
-  if (!alert) throw createNotFoundError('alert');
   if (alert.createdBy !== member.id) {
     throw new ApiError(403, 'creator_required', 'Only the member who raised this alert can attach a photo');
   }
@@ -29,7 +27,6 @@ export async function attachPhoto(
   }
 
   const attachments = [...alert.attachments, { ...media, alertId }];
-  transaction.update(alertsCollection, alertId, { attachments });
   transaction.set(getAttachedMediaCollection(member.teamId), { id: mediaId });
-  return { ...alert, attachments };
+  return updateAlert(transaction, alert, { attachments });
 }
