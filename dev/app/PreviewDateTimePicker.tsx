@@ -12,9 +12,9 @@ function toWallTime(time: Date, timeZone?: string): Date {
 }
 
 function fromWallTime(wallTime: Date, timeZone?: string): Date {
-  const correct = (guess: Date) => new Date(+guess + +wallTime - +toWallTime(guess, timeZone));
-  // The second pass applies the right offset when the first guess is across a daylight saving change.
-  return correct(correct(wallTime));
+  const refineEstimate = (estimate: Date) => new Date(+estimate + +wallTime - +toWallTime(estimate, timeZone));
+  // The second pass applies the right offset when the first estimate is across a daylight saving change.
+  return refineEstimate(refineEstimate(wallTime));
 }
 
 /** A text field in place of the phone's picker, for the browser and for screen tests. */

@@ -40,7 +40,7 @@ const allowPreviewOrigin: RequestHandler = (request, response, next) => {
   next();
 };
 
-const answerError: ErrorRequestHandler = (error, _request, response, _next) => {
+const handleError: ErrorRequestHandler = (error, _request, response, _next) => {
   if (error instanceof z.ZodError || error instanceof SyntaxError) {
     const message = error instanceof z.ZodError ? z.prettifyError(error) : error.message;
     response.status(400).json({ error: { code: 'invalid_request', message } });
@@ -105,7 +105,7 @@ export async function startConsole(context: ServerContext, bindAddress: string, 
     .use(express.json({ type: () => true }))
     .use(createSendRoutes(sends))
     .use((request, response, next) => stackRoutes(request, response, next))
-    .use(answerError)
+    .use(handleError)
     .listen(port, bindAddress);
   await once(server, 'listening');
 

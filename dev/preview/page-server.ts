@@ -21,8 +21,8 @@ export async function startPageServer(metro: Metro, status: StackStatus) {
     .get('/status', (request, response) => response.json({ ...status, apiUrl: `http://${request.host}/v1` }))
     .use('/v1', (request, response) => {
       const { method, headers, url } = request;
-      const upstream = forwardRequest(status.apiUrl + url, { method, headers }, (answer) =>
-        answer.pipe(response.writeHead(answer.statusCode ?? 502, answer.headers)),
+      const upstream = forwardRequest(status.apiUrl + url, { method, headers }, (upstreamResponse) =>
+        upstreamResponse.pipe(response.writeHead(upstreamResponse.statusCode ?? 502, upstreamResponse.headers)),
       );
       request.pipe(upstream.on('error', () => response.destroy()));
     })

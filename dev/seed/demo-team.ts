@@ -31,7 +31,7 @@ export interface DemoTeam {
   sources: Record<DemoSourceKey, Source>;
 }
 
-async function equipMember(transaction: Transaction, member: Member, index: number, canReceivePush: boolean) {
+async function addPhoneAndDevice(transaction: Transaction, member: Member, index: number, canReceivePush: boolean) {
   // The German regulator reserves 0171 39200xx for fiction.
   const phone = `+49171392000${index}`;
   transaction.update(membersCollection, member.id, { phone, smsEnabled: true, voiceEnabled: true });
@@ -53,30 +53,32 @@ export async function createDemoTeam(transaction: Transaction): Promise<DemoTeam
     manager: DEMO_MANAGER,
   });
   const teamId = team.id;
-  const addColleague = (key: DemoMemberKey, displayName: string, role: Role = 'responder') =>
+  const addDemoMember = (key: DemoMemberKey, displayName: string, role: Role = 'responder') =>
     addMember(transaction, { teamId, email: `${key}@plant.example`, displayName, role });
   const addWebhook = (name: string, defaultCategory: string) =>
     createSource(transaction, { teamId, name, kind: 'webhook', defaultCategory }).source;
 
   const members = {
     ana: manager,
-    jonas: await addColleague('jonas', 'Jonas Weber'),
-    ben: await addColleague('ben', 'Ben Okafor'),
-    mara: await addColleague('mara', 'Mara Lindqvist', 'manager'),
-    priya: await addColleague('priya', 'Priya Shah'),
-    tomas: await addColleague('tomas', 'Tomás Novak'),
+    jonas: await addDemoMember('jonas', 'Jonas Weber'),
+    ben: await addDemoMember('ben', 'Ben Okafor'),
+    mara: await addDemoMember('mara', 'Mara Lindqvist', 'manager'),
+    priya: await addDemoMember('priya', 'Priya Shah'),
+    tomas: await addDemoMember('tomas', 'Tomás Novak'),
   };
   await Promise.all(
-    Object.values(members).map((member, index) => equipMember(transaction, member, index, member !== members.priya)),
+    Object.values(members).map((member, index) =>
+      addPhoneAndDevice(transaction, member, index, member !== members.priya),
+    ),
   );
 
-  const secondLine = { type: 'members', userIds: [members.ben.id, members.mara.id] };
+  const level2Selector = { type: 'members', userIds: [members.ben.id, members.mara.id] };
   transaction.update(teamsCollection, teamId, {
     categories: [...DEFAULT_CATEGORIES, ...PLANT_CATEGORIES],
     escalationPolicy: escalationPolicySchema.parse({
       levels: [
         { level: 1, targetMinutes: 2, channels: ['push'] },
-        { level: 2, targetMinutes: 5, channels: ['sms', 'voice'], recipientSelector: secondLine },
+        { level: 2, targetMinutes: 5, channels: ['sms', 'voice'], recipientSelector: level2Selector },
         { level: 3, targetMinutes: 10, channels: ['push', 'sms', 'voice'], recipientSelector: { type: 'team' } },
       ],
       severities: ['major', 'critical'],

@@ -25,7 +25,7 @@ export async function replayTimeline(context: ServerContext, now: Date, steps: T
   }
 }
 
-/** Runs the team's tasks that the history left due, so that the scheduler does not announce old news. */
+/** Runs the team's tasks that the history left due, so that the scheduler sends no notification about past events. */
 export async function drainDueTasks(context: ServerContext, teamId: string): Promise<void> {
   const silentContext = createPastContext(context, context.clock.now());
   // A task can schedule another, such as the message that a review sends.

@@ -61,7 +61,7 @@ export function createSampleTeam(context: ServerContext, options: SampleTeamOpti
       ),
     );
 
-    async function equipMember(member: Member, index: number): Promise<SampleMember> {
+    async function setUpSampleMember(member: Member, index: number): Promise<SampleMember> {
       const { id: userId, teamId, displayName, email, role } = member;
       const phone = `+49151${randomInt(10_000_000, 100_000_000)}`;
       const device = { id: generateId(), name: 'Sample phone', pushToken: `fake-${generateId()}` };
@@ -94,8 +94,8 @@ export function createSampleTeam(context: ServerContext, options: SampleTeamOpti
       webhookSourceId: webhookSource.source.id,
       inboundEmail: formatInboundAddress(context.config, mailSource.token),
       members: await Promise.all([
-        equipMember(manager, 0),
-        ...responders.map((member, index) => equipMember(member, index + 1)),
+        setUpSampleMember(manager, 0),
+        ...responders.map((member, index) => setUpSampleMember(member, index + 1)),
       ]),
     };
   });

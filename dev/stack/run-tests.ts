@@ -10,7 +10,7 @@ import { startStack } from './start-stack';
 /** Returns `jestArguments`, plus a default for each option that they leave open. */
 function addDefaultArguments(jestArguments: string[]): string[] {
   const hasOption = (pattern: RegExp) => jestArguments.some((argument) => pattern.test(argument));
-  // Tests wait for the emulators much of the time, so two cores still carry two workers. Larger machines spare one.
+  // Tests wait for the emulators much of the time, so two cores run two workers. Larger machines keep one core free.
   const workerCount = Math.min(Math.max(availableParallelism() - 1, 2), 6);
   return [
     ...(hasOption(/^--(selectProjects|ignoreProjects)/) ? [] : ['--ignoreProjects', 'interop', 'production']),

@@ -22,27 +22,27 @@ function useSavePhoto() {
 export function useProfilePhoto() {
   const storage = useUserStorage();
   const [isCameraDenied, setIsCameraDenied] = useState(false);
-  const saving = useMutation({ mutationFn: useSavePhoto() });
+  const saveMutation = useMutation({ mutationFn: useSavePhoto() });
 
-  const picking = useMutation({
+  const pickMutation = useMutation({
     async mutationFn(source: PhotoSource) {
       await storage.setItem(IS_PICKING_KEY, 'true');
       return pickPhoto({ ...PHOTO_OPTIONS, source }).finally(() => storage.removeItem(IS_PICKING_KEY));
     },
     onSuccess(result) {
       setIsCameraDenied(result.isCameraDenied);
-      if (result.status === 'picked') saving.mutate(result.file);
+      if (result.status === 'picked') saveMutation.mutate(result.file);
     },
     onError: () => showToast("That photo couldn't be opened. Try another one.", { tone: 'error' }),
   });
 
   return {
-    changePhoto: picking.mutate,
-    removePhoto: () => saving.mutate(null),
-    retry: () => saving.mutate(saving.variables ?? null),
-    isBusy: picking.isPending || saving.isPending,
+    changePhoto: pickMutation.mutate,
+    removePhoto: () => saveMutation.mutate(null),
+    retry: () => saveMutation.mutate(saveMutation.variables ?? null),
+    isBusy: pickMutation.isPending || saveMutation.isPending,
     isCameraDenied,
-    errorMessage: saving.error ? getErrorMessage(saving.error) : undefined,
+    errorMessage: saveMutation.error ? getErrorMessage(saveMutation.error) : undefined,
   };
 }
 
@@ -51,7 +51,7 @@ export function usePendingProfilePhoto(): void {
   const storage = useUserStorage();
   const savePhoto = useSavePhoto();
 
-  const { mutate: resume } = useMutation({
+  const { mutate: resumeChange } = useMutation({
     async mutationFn() {
       if ((await storage.getItem(IS_PICKING_KEY)) === null) return;
       await storage.removeItem(IS_PICKING_KEY);
@@ -63,5 +63,5 @@ export function usePendingProfilePhoto(): void {
     onError: () => showToast("Your photo wasn't changed. Try again in Profile.", { tone: 'error' }),
   });
 
-  useEffect(() => resume(), [resume]);
+  useEffect(() => resumeChange(), [resumeChange]);
 }

@@ -18,7 +18,7 @@ export function useAlertForm(sendAlert: (alert: NewAlert) => Promise<boolean>) {
   const form = useForm({ resolver: zodResolver(newAlertFormSchema), defaultValues: createEmptyDraft(categories) });
   const { reset, subscribe, getValues, handleSubmit } = form;
   const [isDraftLoaded, setIsDraftLoaded] = useState(false);
-  // The form reports changes while the screen slides away, which would store the draft again.
+  // The form reports changes during the closing transition, which would store the draft again.
   const isSent = useRef(false);
 
   useEffect(() => {

@@ -37,7 +37,7 @@ export interface AuditText {
   detail?: string;
 }
 
-/** Puts an audit entry into the words of the signed-in member. */
+/** Formats an audit entry for display to the signed-in member. */
 export function describeAuditEntry(entry: AuditEntry, context: AuditContext): AuditText {
   const { alert, names, memberIds, now } = context;
   const actor = memberIds.includes(entry.actor) ? names.getName(entry.actor) : entry.actorName;
@@ -104,7 +104,7 @@ function describeNotification(
 ): string | undefined {
   const reasonLabel = reason && REASON_LABELS[reason];
   if (reasonLabel) return reasonLabel;
-  const unawareUserIds = userIds.filter((id) => !alert.viewedUserIds.includes(id));
-  if (channel !== 'push' || alert.status !== 'open' || unawareUserIds.length === 0) return undefined;
-  return `Not opened by ${names.listNames(unawareUserIds)}`;
+  const unviewedUserIds = userIds.filter((id) => !alert.viewedUserIds.includes(id));
+  if (channel !== 'push' || alert.status !== 'open' || unviewedUserIds.length === 0) return undefined;
+  return `Not opened by ${names.listNames(unviewedUserIds)}`;
 }

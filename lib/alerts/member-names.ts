@@ -21,8 +21,8 @@ export function createMemberNames(
     if (userId === currentUserId) return 'you';
     const displayName = getDisplayName(userId);
     const firstName = getFirstName(displayName);
-    const namesakes = members.filter((member) => getFirstName(member.displayName) === firstName);
-    return namesakes.length === 1 && namesakes[0]?.id === userId ? firstName : displayName;
+    const sameNameMembers = members.filter((member) => getFirstName(member.displayName) === firstName);
+    return sameNameMembers.length === 1 && sameNameMembers[0]?.id === userId ? firstName : displayName;
   }
 
   function listNames(userIds: readonly string[]): string {

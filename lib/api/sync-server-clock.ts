@@ -7,7 +7,7 @@ const TOLERANCE_MS = SECOND_MS / 2;
 
 /**
  * The server read its clock at some point during the request. The offset changes only if the current one contradicts
- * that, so a slow response (a cold start, a weak signal) cannot spoil a correct clock.
+ * that, so a slow response (a cold start, a weak signal) cannot change a correct offset.
  */
 export async function syncServerClock(api: ApiClient): Promise<void> {
   const earliestMs = getServerNow().getTime() - TOLERANCE_MS;

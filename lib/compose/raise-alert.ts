@@ -6,7 +6,7 @@ import type { LocalFile } from '@/lib/services/media-store';
 import type { DeviceLocation } from './device-location';
 
 /** The longest that an alert waits for a position. */
-const POSITION_WAIT_MS = SECOND_MS;
+const POSITION_TIMEOUT_MS = SECOND_MS;
 
 export interface NewAlert {
   fields: NewAlertFields;
@@ -28,13 +28,15 @@ export async function raiseAlert(
   { enqueue, getLocation, requestLocation }: RaiseAlertDependencies,
 ): Promise<boolean> {
   const pendingLocation = getLocation();
-  const location = await withTimeout(async () => (await pendingLocation).position, POSITION_WAIT_MS).catch(() => null);
+  const location = await withTimeout(async () => (await pendingLocation).position, POSITION_TIMEOUT_MS).catch(
+    () => null,
+  );
   if (!(await enqueue('createAlert', { alertId, fields, location }))) return false;
   if (photo) await enqueue('attachPhoto', { alertId, photo });
 
   async function attachLatePosition(): Promise<void> {
     const result = await pendingLocation;
-    // The first prompt comes after the alert, so that it never stands between a member and a call for help.
+    // The first prompt comes after the alert, so that it never delays the alert.
     const { position } = result.status === 'undetermined' ? await requestLocation() : result;
     if (position) await enqueue('setAlertLocation', { alertId, ...position });
   }

@@ -39,9 +39,10 @@ export function getDutyStatus(input: DutyStatusInput): DutyStatus {
 
   if (currentShift && currentPeriod) {
     const successor = primaryShifts.filter((shift) => containsTime(shift, currentPeriod.end)).at(-1);
-    const next = successor && successor.userId !== member.id ? ` · ${getFirstName(successor.userId)} is next` : '';
+    const successorText =
+      successor && successor.userId !== member.id ? ` · ${getFirstName(successor.userId)} is next` : '';
     return {
-      description: `${getShiftName(currentShift)} until ${formatTime(currentPeriod.end)}${next}`,
+      description: `${getShiftName(currentShift)} until ${formatTime(currentPeriod.end)}${successorText}`,
       progress: getDurationMs({ start: currentPeriod.start, end: now }) / getDurationMs(currentPeriod),
       elapsedMs,
     };
@@ -49,13 +50,13 @@ export function getDutyStatus(input: DutyStatusInput): DutyStatus {
 
   const backupShift = shifts.find((shift) => shift.userId === member.id && containsTime(shift, now));
   const nextShift = ownShifts.find(({ start }) => start > now);
-  const facts = [
+  const descriptionParts = [
     member.onDutySince && `Since ${formatTime(member.onDutySince)}`,
     backupShift && `Backup until ${formatTime(backupShift.end)}`,
     nextShift && `Next shift ${formatTime(nextShift.start)}`,
   ];
   return {
-    description: facts.filter(Boolean).join(' · ') || 'Switch on to get on-duty alerts',
+    description: descriptionParts.filter(Boolean).join(' · ') || 'Switch on to get on-duty alerts',
     progress: null,
     elapsedMs,
   };

@@ -72,7 +72,7 @@ async function renderApp(services: AppServices): Promise<void> {
   if (services.auth.currentUser) await waitFor(() => expect(navigationRef.isReady()).toBe(true));
 }
 
-async function adoptServerClock(): Promise<void> {
+async function syncAppClock(): Promise<void> {
   const offsetMs = (await server.getNowMs()) - Date.now();
   act(() => void useClockStore.setState({ offsetMs }));
 }
@@ -103,7 +103,7 @@ export async function launchApp({ member, services: overrides = {} }: LaunchOpti
   let deliveredPushCount = 0;
 
   if (member) await signInAs(connections.auth, member.userId);
-  await adoptServerClock();
+  await syncAppClock();
   await renderApp(getServices());
 
   return {
@@ -138,12 +138,12 @@ export async function launchApp({ member, services: overrides = {} }: LaunchOpti
     /** Moves the server's clock, running each task at its due time. The app follows. */
     async advanceClock(durationMs: number) {
       await server.advanceTime(durationMs);
-      await adoptServerClock();
+      await syncAppClock();
     },
 
     async setClock(time: Date | string) {
       await server.setClock(time);
-      await adoptServerClock();
+      await syncAppClock();
     },
 
     /** Resolves once the server can push to this phone. */

@@ -44,16 +44,21 @@ export interface Worker {
   hasCrashed(): boolean;
 }
 
-/** Returns one function invocation that dies at boundary `crashIndex`. With Infinity it survives. */
+/** Returns one function invocation that crashes at boundary `crashIndex`. With Infinity it completes. */
 export function createWorker(context: ServerContext, crashIndex: number): Worker {
   const crashPoint = new CrashPoint(crashIndex);
-  const wrap = <Message>(sender: Sender<Message>): Sender<Message> => ({
+  const wrapSender = <Message>(sender: Sender<Message>): Sender<Message> => ({
     ...sender,
     send: (message) => crashPoint.run(() => sender.send(message)),
   });
   const { push, sms, voice, mail } = context.senders;
-  const senders: Senders = { push: wrap(push), sms: wrap(sms), voice: wrap(voice), mail: wrap(mail) };
-  const error: typeof context.logger.error = (...entry) => {
+  const senders: Senders = {
+    push: wrapSender(push),
+    sms: wrapSender(sms),
+    voice: wrapSender(voice),
+    mail: wrapSender(mail),
+  };
+  const logError: typeof context.logger.error = (...entry) => {
     if (!crashPoint.hasCrashed) context.logger.error(...entry);
   };
 
@@ -62,13 +67,13 @@ export function createWorker(context: ServerContext, crashIndex: number): Worker
       ...context,
       db: new CrashingDatabase(context.db.firestore, crashPoint),
       senders,
-      logger: { ...context.logger, error },
+      logger: { ...context.logger, error: logError },
     },
     hasCrashed: () => crashPoint.hasCrashed,
   };
 }
 
-/** Returns a context whose commits drop their `lastUpdateTime` preconditions, to show that the checks notice. */
+/** Returns a context whose commits drop their `lastUpdateTime` preconditions, to show that the invariant checks detect it. */
 export function removePreconditions(context: ServerContext): ServerContext {
   const { firestore } = context.db;
   function createBatch(): WriteBatch {

@@ -6,7 +6,7 @@ import { getEscalationLevel } from '@/domain/escalation-policy';
 import { MINUTE_MS } from '@/domain/primitives';
 import type { Database } from '@/functions/src/db/database';
 
-/** What the outside world saw. */
+/** What callers and gateways observed. */
 export interface Observations {
   /** The title of each event that was answered with success. Titles are unique. */
   acceptedTitles: string[];

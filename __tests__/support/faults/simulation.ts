@@ -36,14 +36,14 @@ export type Step =
 
 export interface SimulationOptions {
   context?: ServerContext;
-  /** Tasks of this type never run, to show that the checks notice. */
+  /** Tasks of this type never run, to show that the invariant checks detect it. */
   ignoredTaskType?: string;
 }
 
 const RECOVERY_RUN_COUNT = 3;
 const RECOVERY_INTERVAL_SECONDS = 31;
 
-/** Drives the real services through workers that crash, and records what the outside world sees. */
+/** Drives the real services through workers that crash, and records what callers and gateways observe. */
 export class Simulation {
   crashCount = 0;
   private gatewayState: GatewayState = 'working';
@@ -97,7 +97,7 @@ export class Simulation {
       case 'event':
         return this.sendEvent(step.severity, step.crashIndex);
       case 'acknowledge':
-        return this.acknowledge(step.alertIndex, step.crashIndexes);
+        return this.acknowledgeConcurrently(step.alertIndex, step.crashIndexes);
       case 'duty':
         return this.changeDuty(step.memberIndex, step.onDuty, step.crashIndex);
       case 'removal':
@@ -110,7 +110,7 @@ export class Simulation {
   }
 
   /** Resolves with undefined when the caller gets no success: the worker crashed or refused. */
-  private async invoke<Result>(crashIndex: number, operation: (context: ServerContext) => Promise<Result>) {
+  private async invokeWorker<Result>(crashIndex: number, operation: (context: ServerContext) => Promise<Result>) {
     const worker = createWorker(this.options.context ?? this.server.context, crashIndex);
     const result = await operation(worker.context).catch((error) => {
       if (!(error instanceof WorkerCrash || error instanceof ApiError)) throw error;
@@ -131,18 +131,18 @@ export class Simulation {
     const events = [{ action: 'trigger' as const, title, severity, redeliveryKey: title }];
     const ingest = (context: ServerContext) =>
       ingestEvents(context, { source: this.source, origin: 'webhook', events });
-    const response = (await this.invoke(crashIndex, ingest)) ?? (await ingest(this.server.context));
+    const response = (await this.invokeWorker(crashIndex, ingest)) ?? (await ingest(this.server.context));
     this.observations.acceptedTitles.push(title);
     this.alertIds.push(...response.alertIds);
   }
 
-  private async acknowledge(alertIndex: number, crashIndexes: number[]): Promise<void> {
+  private async acknowledgeConcurrently(alertIndex: number, crashIndexes: number[]): Promise<void> {
     const alertId = this.alertIds[alertIndex % this.alertIds.length];
     if (!alertId) return;
     const members = (await this.listMembers()).slice(0, crashIndexes.length);
     const responses = await Promise.all(
       members.map((member, index) =>
-        this.invoke(crashIndexes[index] ?? Infinity, (context) =>
+        this.invokeWorker(crashIndexes[index] ?? Infinity, (context) =>
           runTransaction(context, async (transaction) =>
             acknowledgeAlert(
               transaction,
@@ -160,7 +160,7 @@ export class Simulation {
     const members = await this.listMembers();
     const member = members[memberIndex % members.length];
     if (!member) return;
-    await this.invoke(crashIndex, (context) =>
+    await this.invokeWorker(crashIndex, (context) =>
       runTransaction(context, (transaction) => setDuty(transaction, member.id, onDuty)),
     );
   }
@@ -168,7 +168,7 @@ export class Simulation {
   private async removeResponder(crashIndex: number): Promise<void> {
     const responder = (await this.listMembers()).find(({ role }) => role === 'responder');
     if (!responder) return;
-    await this.invoke(crashIndex, (context) =>
+    await this.invokeWorker(crashIndex, (context) =>
       runTransaction(context, (transaction) =>
         removeMember(transaction, { teamId: responder.teamId, userId: responder.id }),
       ),
@@ -182,7 +182,7 @@ export class Simulation {
     const taskIds = dueTasks.filter(({ type }) => type !== this.options.ignoredTaskType).map(({ id }) => id);
     await Promise.all(
       crashIndexes.map((crashIndex) =>
-        this.invoke(crashIndex, async (workerContext) => {
+        this.invokeWorker(crashIndex, async (workerContext) => {
           for (const taskId of taskIds) await runTask(workerContext, taskId);
         }),
       ),

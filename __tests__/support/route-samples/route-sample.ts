@@ -35,7 +35,7 @@ export interface SampleRequest extends UntypedParts {
 
 export interface RouteSample {
   endpoint: Endpoint;
-  /** Stores what the route needs, and returns a request with which a rightful caller succeeds once. */
+  /** Stores what the route needs, and returns a request with which an authorised caller succeeds once. */
   arrange(fixture: SampleFixture): SampleRequest | Promise<SampleRequest>;
 }
 

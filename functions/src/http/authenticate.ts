@@ -44,7 +44,11 @@ async function findCaller(context: ServerContext, token: string): Promise<Caller
 }
 
 /** Resolves with the member who may call `endpoint`, or throws a 401 or 403. */
-export async function authenticate(context: ServerContext, endpoint: Endpoint, request: Request): Promise<Caller> {
+export async function authenticateCaller(
+  context: ServerContext,
+  endpoint: Endpoint,
+  request: Request,
+): Promise<Caller> {
   const token = getBearerToken(request);
   const caller = token === null ? null : await findCaller(context, token);
   if (!caller) throw new ApiError(401, 'unauthenticated', 'Sign in, or send a valid API key as a Bearer token');

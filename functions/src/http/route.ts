@@ -5,7 +5,7 @@ import type { ServerContext } from '../context';
 import { runTransaction } from '../db/run-transaction';
 import type { Transaction } from '../db/transaction';
 import { createNotFoundError, parseInput } from './api-error';
-import { authenticate, type Caller } from './authenticate';
+import { authenticateCaller, type Caller } from './authenticate';
 import { executeOnce } from './idempotency';
 import { readJsonBody } from './request-body';
 
@@ -41,7 +41,7 @@ export function implementRawRoute<E extends Endpoint>(endpoint: E, handler: RawH
   return {
     endpoint,
     async handle(context, request, response) {
-      const caller = endpoint.access === 'public' ? null : await authenticate(context, endpoint, request);
+      const caller = endpoint.access === 'public' ? null : await authenticateCaller(context, endpoint, request);
       assertValidIds(request.params);
       const query = endpoint.query && parseInput(endpoint.query, request.query);
       const input = { context, caller, params: request.params, query } as RouteInput<E>;

@@ -29,11 +29,11 @@ function isIssuedBy(certificate: X509Certificate, issuer: X509Certificate): bool
 }
 
 /** `chain` starts at the signing certificate. It may go on past a trusted root, when that root is cross-signed. */
-function leadsToRoot(chain: X509Certificate[], roots: X509Certificate[], now: Date): boolean {
+function isTrustedChain(chain: X509Certificate[], roots: X509Certificate[], now: Date): boolean {
   const [certificate, issuer] = chain;
   if (!certificate || now < new Date(certificate.validFrom) || now > new Date(certificate.validTo)) return false;
   if (roots.some((root) => isIssuedBy(certificate, root))) return true;
-  return issuer !== undefined && isIssuedBy(certificate, issuer) && leadsToRoot(chain.slice(1), roots, now);
+  return issuer !== undefined && isIssuedBy(certificate, issuer) && isTrustedChain(chain.slice(1), roots, now);
 }
 
 /**
@@ -58,7 +58,7 @@ export async function verifyAlexaRequest(
   const [signingCertificate] = chain;
   if (!signingCertificate?.checkHost(SIGNING_HOST, { subject: 'never', wildcards: false }))
     return 'invalid_certificate';
-  if (!leadsToRoot(chain, roots, now)) return 'invalid_certificate';
+  if (!isTrustedChain(chain, roots, now)) return 'invalid_certificate';
 
   const isSigned = verify('sha256', body, signingCertificate.publicKey, Buffer.from(signature, 'base64'));
   return isSigned ? 'valid' : 'invalid_signature';

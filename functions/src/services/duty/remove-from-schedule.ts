@@ -33,7 +33,7 @@ async function releaseShifts(
 }
 
 /** The shorter order applies after the running shift, so that nobody goes on or off duty without a reminder. */
-function getNextHandoff({ id }: Rotation, shifts: readonly Shift[], now: Date): Date {
+function getNextHandoffTime({ id }: Rotation, shifts: readonly Shift[], now: Date): Date {
   return shifts.find((shift) => shift.rotationId === id && containsTime(shift, now))?.end ?? now;
 }
 
@@ -64,7 +64,7 @@ export async function removeMemberFromSchedule(
 
   let shifts = oldShifts;
   for (const oldRotation of rotations) {
-    const handoff = getNextHandoff(oldRotation, oldShifts, now);
+    const handoff = getNextHandoffTime(oldRotation, oldShifts, now);
     const rotation = { ...oldRotation, userIds: removeFromTurnOrder(oldRotation, timeZone, userId, handoff) };
     if (rotation.userIds.length === 0) {
       deleteRotationDocument(transaction, rotation);

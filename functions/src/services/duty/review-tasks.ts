@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Transaction } from '../../db/transaction';
 import { defineTaskType, scheduleTask, type TaskType } from '../../tasks/task';
 
-/** Lets a manager finish a series of edits before hearing about the gaps between them. */
+/** Lets a manager finish a series of edits before being notified of the gaps between them. */
 const GAP_REVIEW_DELAY_MINUTES = 10;
 
 const teamPayloadSchema = z.object({ teamId: z.string() });

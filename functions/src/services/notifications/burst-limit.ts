@@ -9,7 +9,7 @@ import { defineTaskType, scheduleTask } from '../../tasks/task';
 import { getTargetKey, type Target } from './targets';
 
 const MAX_NOTIFICATIONS_PER_MINUTE = 5;
-/** A summary that is due sooner may be sent before this commit lands, so it cannot stand in for a notification. */
+/** A summary that is due sooner may be sent before this commit completes, so it cannot replace a notification. */
 const SUMMARY_MARGIN_MS = 5 * SECOND_MS;
 
 const burstStateSchema = z.object({

@@ -5,7 +5,7 @@ import { type DeliveryReason, deliveryReasonSchema } from '@/domain/delivery';
 import { defineTaskType } from '../../tasks/task';
 import { getAlertTaskKey } from '../alerts/alert-documents';
 
-/** One attempt to reach a set of targets about one alert. It is the payload of the task that sees it through. */
+/** One attempt to reach a set of targets about one alert. It is the payload of the task that retries it. */
 const roundSchema = z.object({
   teamId: z.string(),
   alertId: z.string(),
@@ -13,7 +13,7 @@ const roundSchema = z.object({
   /** Distinguishes the rounds of one alert and reason. */
   sequence: z.string(),
   pendingDeliveryIds: z.array(z.string()),
-  /** A gateway accepted one of the round's deliveries, or a summary will stand in for one. */
+  /** A gateway accepted one of the round's deliveries, or a summary will replace one. */
   hasReachedRecipient: z.boolean(),
   /** The targets of this round and of the rounds that it widens. */
   triedTargets: z.array(z.object({ userId: z.string(), channel: channelSchema })),

@@ -52,7 +52,7 @@ async function planDeliveries(
   if (resolution.status === 'unreachable') {
     return [{ delivery: createDelivery({ status: 'failed', failure: resolution.failure }) }];
   }
-  // A summary speaks of open alerts in general, so it cannot replace a notification that addresses one member.
+  // A summary only counts open alerts, so it cannot replace a notification that addresses one member.
   if (
     isSeekingResponder(alert, reason) &&
     (await applyBurstLimit(transaction, target, alert.severity)) === 'summarize'

@@ -41,12 +41,12 @@ export const summaryTaskHandler = implementTask(summaryTaskType, async ({ transa
     dueAt: transaction.now,
     payload: { ...payload, message: createSummaryMessage(openAlertCount, highestSeverity) },
   });
-  // This takes over from the critical repeat, which is a push too. Texts and calls follow only further escalations.
+  // This replaces the critical repeat, which is a push too. Texts and calls follow only further escalations.
   if (member && highestSeverity === 'critical' && channel === 'push')
     await scheduleSummary(transaction, { member, channel });
 });
 
-/** Widens one of the most severe alerts that the summary stood for, which brings somebody to the whole list. */
+/** Widens one of the most severe alerts that the summary replaced. Its recipient then sees the others in the app. */
 async function widenSummary(
   transaction: Transaction,
   summary: AddressedMessage,

@@ -48,7 +48,7 @@ export async function widenRound(
   ]);
   if (alert.testUserId || !isNotificationRelevant(alert, reason)) return;
 
-  // The owner of an acknowledged alert took it at its lower severity, so somebody else has to hear of the raise.
+  // The owner of an acknowledged alert accepted its lower severity, so another member must be notified of the raise.
   const isAddingMembers = isSeekingResponder(alert, reason) || reason === 'severity_raised';
   const addedMembers = isAddingMembers ? await selectWiderRecipients(transaction, alert, triedUserIds) : [];
   const { channels } = getEscalationLevel(alert.escalationLevels, alert.escalationLevel);
