@@ -1,5 +1,3 @@
-const workspacePackages = [require('./functions/package.json'), require('./smtp-relay/package.json')];
-
 /** @type {import('knip').KnipConfig} */
 module.exports = {
   workspaces: {
@@ -14,8 +12,15 @@ module.exports = {
         '__tests__/support/**/*.js',
       ],
       ignoreDependencies: [
-        // Tests and dev/ run the server code, and must share its copy of each package.
-        ...workspacePackages.flatMap(({ dependencies }) => Object.keys(dependencies)),
+        // The server's workspaces declare these. Tests and dev/ run the server code, and must share its copies.
+        'aws4fetch',
+        'express',
+        'firebase-admin',
+        'firebase-functions',
+        'nodemailer',
+        'postal-mime',
+        'smtp-server',
+        'temporal-polyfill',
         // Jest depends on it.
         'babel-jest',
         // A peer dependency of the Expo modules that load sounds and fonts.

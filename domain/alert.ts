@@ -17,7 +17,7 @@ export type AlertStatus = z.infer<typeof alertStatusSchema>;
 export const audienceSchema = z.enum(['team', 'on_duty']);
 export type Audience = z.infer<typeof audienceSchema>;
 
-export const originSchema = z.enum(['webhook', 'email', 'voice_assistant', 'app', 'api']);
+const originSchema = z.enum(['webhook', 'email', 'voice_assistant', 'app', 'api']);
 export type Origin = z.infer<typeof originSchema>;
 
 export const attachmentSchema = z.object({

@@ -6,7 +6,7 @@ import { severitySchema } from './severity';
 
 export const SYSTEM_ACTOR_ID = 'system';
 
-export const auditActionSchema = z.enum([
+const auditActionSchema = z.enum([
   'created',
   'notified',
   'acknowledged',

@@ -17,7 +17,7 @@ export const messageTextSchema = z
   .max(MAX_MESSAGE_LENGTH, `A message has at most ${MAX_MESSAGE_LENGTH} characters`);
 
 /** Written by its author. `channelId` is the team's id or an alert's. */
-export const chatMessageSchema = z.object({
+const chatMessageSchema = z.object({
   id: z.string(),
   channelId: z.string(),
   userId: z.string(),

@@ -14,7 +14,7 @@ export interface DateRange {
   to: string;
 }
 
-export function countRangeDays({ from, to }: DateRange): number {
+function countRangeDays({ from, to }: DateRange): number {
   return countCalendarDays(from, to) + 1;
 }
 

@@ -8,7 +8,7 @@ export const MAX_TARGET_MINUTES = 240;
 export const MAX_REPEAT_COUNT = 10;
 export const MAX_REMINDER_MINUTES = 1440;
 
-export const recipientSelectorSchema = z.discriminatedUnion('type', [
+const recipientSelectorSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('audience') }),
   z.object({ type: z.literal('members'), userIds: z.array(idSchema).min(1, 'Choose at least one member').max(200) }),
   z.object({ type: z.literal('backup') }),

@@ -45,7 +45,7 @@ export function Switch({ label, value, onValueChange, isDisabled, accessibilityH
   );
 }
 
-export function SwitchTrack({ value }: { value: boolean }) {
+function SwitchTrack({ value }: { value: boolean }) {
   const styles = useStyles();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: motion.fastMs }) }],

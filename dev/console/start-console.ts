@@ -14,7 +14,7 @@ import { renderPage } from './render-page';
 import { SAMPLE_ALERTS } from './sample-alerts';
 import { filterSends, sendFilterSchema, type LoggedSend } from './send-log';
 
-export interface StackStatus {
+interface StackStatus {
   apiUrl: string;
   smtpPort: number;
   projectId: string;

@@ -9,7 +9,7 @@ import { createSource } from '@/functions/src/services/sources/create-source';
 import { addMember } from '@/functions/src/services/teams/add-member';
 import { createTeam } from '@/functions/src/services/teams/create-team';
 
-export const DEMO_MANAGER = { displayName: 'Ana Keller', email: 'ana@plant.example' };
+const DEMO_MANAGER = { displayName: 'Ana Keller', email: 'ana@plant.example' };
 export const DEMO_TIME_ZONE = 'Europe/Berlin';
 
 const PLANT_CATEGORIES: AlertCategory[] = [

@@ -4,7 +4,7 @@ import { z } from 'zod';
  * `member` and `manager` need a Firebase ID token or an API key. A `public` endpoint needs neither, and checks its
  * own credential if it has one.
  */
-export type Access = 'public' | 'member' | 'manager';
+type Access = 'public' | 'member' | 'manager';
 
 /** One API operation. The server's router, the app's client and the OpenAPI document all derive from it. */
 export interface Endpoint {

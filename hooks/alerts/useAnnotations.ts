@@ -8,7 +8,7 @@ import { usePageLimit } from '@/hooks/usePageLimit';
 
 const PAGE_SIZE = 20;
 
-export type AnnotationView = Annotation & { isQueued?: boolean };
+type AnnotationView = Annotation & { isQueued?: boolean };
 
 /** The alert's annotations, newest first, starting with those that are still in the Outbox. */
 export function useAnnotations(alertId: string) {

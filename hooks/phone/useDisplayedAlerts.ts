@@ -4,7 +4,7 @@ import { onAppForeground } from '@/lib/app-state';
 import { useServices } from '@/lib/services/app-services';
 import { getServerNow } from '@/lib/stores/clock-store';
 
-export interface DisplayedAlert {
+interface DisplayedAlert {
   /** Null for the summary of a burst. */
   alertId: string | null;
   /** Null for a notification that arrived in the background. */

@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@/domain/primitives';
 import { createTimeoutError } from './api-error';
 
-export const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
+const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
 
 /** Rejects with a timeout `ApiError`, and aborts the operation's signal, when it takes longer than `timeoutMs`. */
 export function withTimeout<Result>(

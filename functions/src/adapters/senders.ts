@@ -35,8 +35,8 @@ export interface Sender<Message> {
 }
 
 export type PushSender = Sender<PushMessage>;
-export type SmsSender = Sender<PhoneMessage>;
-export type VoiceSender = Sender<PhoneMessage>;
+type SmsSender = Sender<PhoneMessage>;
+type VoiceSender = Sender<PhoneMessage>;
 export type MailSender = Sender<MailMessage>;
 
 export interface Senders {
