@@ -1,6 +1,6 @@
 import { ListGroup, ListRow, Pill } from '@/components/ui';
 import type { Handover } from '@/domain/handover';
-import { capitalize } from '@/lib/format/words';
+import { SEVERITY_LABELS } from '@/domain/severity';
 
 interface HandoverAlertListProps {
   alerts: Handover['alerts'];
@@ -14,7 +14,7 @@ export function HandoverAlertList({ alerts, onOpen }: HandoverAlertListProps) {
         <ListRow
           key={id}
           title={title}
-          trailing={<Pill label={capitalize(severity)} tone={severity} />}
+          trailing={<Pill label={SEVERITY_LABELS[severity]} tone={severity} />}
           onPress={onOpen && (() => onOpen(id))}
         />
       ))}

@@ -1,9 +1,10 @@
 import { MemberAvatar } from '@/components/shell/MemberAvatar';
 import { Card, Column, Icon, Row, Text } from '@/components/ui';
 import { useSession } from '@/hooks/session/useSession';
+import { ROLE_DETAILS } from '@/lib/team/member-status';
 
 export function ProfileCard({ onPress }: { onPress: () => void }) {
-  const { member, team, isManager } = useSession();
+  const { member, team } = useSession();
   return (
     <Card accessibilityLabel="Profile" onPress={onPress}>
       <Row gap="md">
@@ -13,7 +14,7 @@ export function ProfileCard({ onPress }: { onPress: () => void }) {
             {member.displayName}
           </Text>
           <Text variant="bodySmall" color="textMuted" numberOfLines={2}>
-            {isManager ? 'Manager' : 'Responder'} · {team.name}
+            {ROLE_DETAILS[member.role].label} · {team.name}
           </Text>
           <Text variant="bodySmall" color="link">
             Photo, number and channels

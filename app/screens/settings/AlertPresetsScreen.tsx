@@ -7,7 +7,7 @@ import { updatePresetsEndpoint } from '@/domain/api/preset-endpoints';
 import { usePresets } from '@/hooks/presets/usePresets';
 import { useSession } from '@/hooks/session/useSession';
 import { useApiCommand } from '@/lib/api/useApiCommand';
-import { moveItemUp } from '@/lib/compose/edit-presets';
+import { moveItemUp } from '@/lib/move-item-up';
 import { useIsOffline } from '@/lib/stores/connectivity-store';
 
 const TITLE = 'Templates and categories';

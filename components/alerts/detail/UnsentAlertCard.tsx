@@ -18,7 +18,7 @@ export function UnsentAlertCard() {
   const onDutyTeammates = teammates.filter(({ id }) => onDutyUserIds.includes(id));
   const contacts = (onDutyTeammates.length > 0 ? onDutyTeammates : teammates).slice(0, MAX_CONTACT_COUNT);
 
-  function getAdvice(): string {
+  function getCallHint(): string {
     if (onDutyTeammates.length > 0) return "If it can't wait, call whoever is on duty.";
     return contacts.length > 0 ? "If it can't wait, call a teammate." : 'No teammate has a phone number to call.';
   }
@@ -34,7 +34,7 @@ export function UnsentAlertCard() {
       <Text
         variant="bodySmall"
         color="onFill"
-      >{`This alert is saved, and is sent when you reconnect. ${getAdvice()}`}</Text>
+      >{`This alert is saved, and is sent when you reconnect. ${getCallHint()}`}</Text>
       {contacts.map(({ id, displayName, phone }) => (
         <Button
           key={id}

@@ -16,7 +16,7 @@ const REMINDER_OPTIONS = [15, 30, 60, 120, 480].map((minutes) => ({
   label: `In ${formatMinutes(minutes)}`,
 }));
 
-function getEscalationObstacle(alert: Alert): string | undefined {
+function getEscalationDisabledReason(alert: Alert): string | undefined {
   if (alert.status !== 'open') return 'Already acknowledged';
   return alert.testUserId || !hasNextLevel(alert.escalationLevels, alert.escalationLevel) ? 'No level left' : undefined;
 }
@@ -36,7 +36,7 @@ function getMenuOptions(alert: Alert, isOffline: boolean): SheetOption<WorkItem>
       icon: 'chevron-double-up',
       label: 'Escalate now',
       description: 'Notifies the next level without waiting',
-      disabledReason: offlineReason ?? getEscalationObstacle(alert),
+      disabledReason: offlineReason ?? getEscalationDisabledReason(alert),
     },
     {
       value: 'remind',

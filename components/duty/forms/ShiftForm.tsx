@@ -32,9 +32,12 @@ export function ShiftForm({ title, zone, defaultValues, shift }: ShiftFormProps)
   const form = useForm({ resolver: zodResolver(shiftInputSchema, undefined, { raw: true }), defaultValues });
   const submit = useScheduleSubmit(form);
   const isRunning = shift !== undefined && containsTime(shift, getServerNow());
-  const create = useApiCommand(createShiftEndpoint, submit.createHandlers('Shift added'));
-  const update = useApiCommand(updateShiftEndpoint, submit.createHandlers('Shift saved'));
-  const remove = useApiCommand(deleteShiftEndpoint, submit.createHandlers(isRunning ? 'Shift ended' : 'Shift deleted'));
+  const createCommand = useApiCommand(createShiftEndpoint, submit.createHandlers('Shift added'));
+  const updateCommand = useApiCommand(updateShiftEndpoint, submit.createHandlers('Shift saved'));
+  const deleteCommand = useApiCommand(
+    deleteShiftEndpoint,
+    submit.createHandlers(isRunning ? 'Shift ended' : 'Shift deleted'),
+  );
 
   return (
     <FormProvider {...form}>
@@ -42,9 +45,9 @@ export function ShiftForm({ title, zone, defaultValues, shift }: ShiftFormProps)
         title={title}
         submit={submit}
         submitLabel="Save shift"
-        isSubmitting={create.isPending || update.isPending}
+        isSubmitting={createCommand.isPending || updateCommand.isPending}
         onSubmit={form.handleSubmit((body) =>
-          shift ? update.mutate({ params: { shiftId: shift.id }, body }) : create.mutate({ body }),
+          shift ? updateCommand.mutate({ params: { shiftId: shift.id }, body }) : createCommand.mutate({ body }),
         )}
       >
         {shift?.rotationId && (
@@ -65,8 +68,8 @@ export function ShiftForm({ title, zone, defaultValues, shift }: ShiftFormProps)
             consequence={
               isRunning ? 'The time up to now stays in the schedule.' : 'It is removed from the schedule for everybody.'
             }
-            isLoading={remove.isPending}
-            onConfirm={() => remove.mutate({ params: { shiftId: shift.id } })}
+            isLoading={deleteCommand.isPending}
+            onConfirm={() => deleteCommand.mutate({ params: { shiftId: shift.id } })}
           />
         )}
       </ScheduleFormScreen>

@@ -5,17 +5,13 @@ import { ScheduleAvatar } from '@/components/duty/ScheduleAvatar';
 import { FieldError, IconButton, ListGroup, ListRow, Section } from '@/components/ui';
 import type { RotationFields } from '@/domain/rotation';
 import { useMembers } from '@/hooks/session/useMembers';
+import { moveItemUp } from '@/lib/move-item-up';
 
 export function MemberOrderField() {
   const { field, fieldState } = useController<RotationFields, 'userIds'>({ name: 'userIds' });
   const { members, getMemberName } = useMembers();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const userIds = field.value;
-
-  function moveUp(index: number) {
-    const swappedPair = userIds.slice(index - 1, index + 1).reverse();
-    field.onChange([...userIds.slice(0, index - 1), ...swappedPair, ...userIds.slice(index + 1)]);
-  }
 
   return (
     <Section title="Members, in order">
@@ -32,7 +28,7 @@ export function MemberOrderField() {
                     icon="arrow-up"
                     label={`Move ${getMemberName(userId)} up`}
                     color="textMuted"
-                    onPress={() => moveUp(index)}
+                    onPress={() => field.onChange(moveItemUp(userIds, index))}
                   />
                 )}
                 <IconButton

@@ -42,9 +42,9 @@ export function RotationForm({ title, zone, rotation }: RotationFormProps) {
     },
   });
   const submit = useScheduleSubmit(form);
-  const create = useApiCommand(createRotationEndpoint, submit.createHandlers('The next 12 months are planned'));
-  const update = useApiCommand(updateRotationEndpoint, submit.createHandlers('Rotation saved'));
-  const remove = useApiCommand(deleteRotationEndpoint, submit.createHandlers('Rotation deleted'));
+  const createCommand = useApiCommand(createRotationEndpoint, submit.createHandlers('The next 12 months are planned'));
+  const updateCommand = useApiCommand(updateRotationEndpoint, submit.createHandlers('Rotation saved'));
+  const deleteCommand = useApiCommand(deleteRotationEndpoint, submit.createHandlers('Rotation deleted'));
 
   return (
     <FormProvider {...form}>
@@ -52,9 +52,11 @@ export function RotationForm({ title, zone, rotation }: RotationFormProps) {
         title={title}
         submit={submit}
         submitLabel="Save rotation"
-        isSubmitting={create.isPending || update.isPending}
+        isSubmitting={createCommand.isPending || updateCommand.isPending}
         onSubmit={form.handleSubmit((body) =>
-          rotation ? update.mutate({ params: { rotationId: rotation.id }, body }) : create.mutate({ body }),
+          rotation
+            ? updateCommand.mutate({ params: { rotationId: rotation.id }, body })
+            : createCommand.mutate({ body }),
         )}
       >
         {rotation && (
@@ -75,8 +77,8 @@ export function RotationForm({ title, zone, rotation }: RotationFormProps) {
           <DeleteButton
             label="Delete rotation"
             consequence="Its current shift ends now, and its future shifts are removed. Past shifts and swaps stay."
-            isLoading={remove.isPending}
-            onConfirm={() => remove.mutate({ params: { rotationId: rotation.id } })}
+            isLoading={deleteCommand.isPending}
+            onConfirm={() => deleteCommand.mutate({ params: { rotationId: rotation.id } })}
           />
         )}
       </ScheduleFormScreen>
