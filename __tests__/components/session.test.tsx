@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { signOut } from 'firebase/auth';
 import { disableNetwork } from 'firebase/firestore';
 import { Linking } from 'react-native';
 import { server } from '@/__tests__/support/app/app-server';
@@ -8,6 +9,8 @@ import { launchApp } from '@/__tests__/support/app/launch-app';
 import { createAlertEndpoint, getAlertEndpoint } from '@/domain/api/alert-endpoints';
 import type { AppServices } from '@/lib/services/app-services';
 import { getServerNow } from '@/lib/stores/clock-store';
+import { showToast } from '@/lib/stores/toast-store';
+import { useSignOutStore } from '@/lib/stores/sign-out-store';
 
 async function launchAsMember(services?: Partial<Pick<AppServices, 'NightMap'>>) {
   const team = await server.createTeam({ memberCount: 2 });
@@ -67,6 +70,26 @@ test('signs a removed member out and erases the team data', async () => {
 
   await waitFor(() => expect(app.getServices().auth.currentUser).toBeNull());
   expect(await getUserStorageKeys()).toEqual([]);
+});
+
+test('explains a session that Firebase Auth ended', async () => {
+  const { app } = await launchAsMember();
+
+  // The SDK makes this call itself when the server refuses its refresh token.
+  await act(() => signOut(app.getServices().auth));
+
+  expect(await screen.findByText(/Your session has ended/)).toBeOnTheScreen();
+});
+
+test('draws a toast above a dialog, even one that opens later', async () => {
+  await launchAsMember();
+  act(() => showToast('Saved'));
+
+  act(() => useSignOutStore.setState({ step: 'confirming' }));
+
+  await screen.findByText('Sign out anyway?');
+  const textsInDrawingOrder = screen.getAllByText(/^(Saved|Sign out anyway\?)$/);
+  expect(textsInDrawingOrder.at(-1)).toHaveTextContent('Saved');
 });
 
 test("follows the server's clock when the phone's is wrong, also after an offline restart", async () => {
@@ -130,6 +153,16 @@ describe('sign-out', () => {
 
     expect(await screen.findByText(/discards 1 action/)).toBeOnTheScreen();
     expect(app.getServices().auth.currentUser).not.toBeNull();
+  });
+
+  test('shows no notice on the sign-in screen', async () => {
+    const { app } = await launchAsMember();
+
+    await pressSignOut(app);
+
+    await screen.findByText('Alerts that reach whoever is on duty.');
+    await waitFor(async () => expect(await AsyncStorage.getItem('signed-in-user-id')).toBeNull());
+    expect(screen.queryByText('You were signed out')).toBeNull();
   });
 
   test('invalidates the push token on reconnect after a sign-out in airplane mode', async () => {

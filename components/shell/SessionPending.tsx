@@ -1,18 +1,24 @@
 import { signOut } from 'firebase/auth';
 import { Button, Column, ErrorState, Skeleton, SkeletonList } from '@/components/ui';
 import { useServices } from '@/lib/services/app-services';
+import { useSignOutStore } from '@/lib/stores/sign-out-store';
 import { PlainScreen } from './PlainScreen';
 
 /** Shown between sign-in and the first answer about the member and the team. */
 export function SessionPending({ error, onRetry }: { error: Error | null; onRetry(): void }) {
   const { auth } = useServices();
 
+  /** Unlike `endSession`, this keeps queued actions, since this screen cannot ask about them. */
+  function requestSignOut() {
+    useSignOutStore.setState({ reason: 'requested' });
+    void signOut(auth);
+  }
+
   if (error) {
     return (
       <PlainScreen>
         <ErrorState title="Your team didn't load" message={error.message} onRetry={onRetry} />
-        {/* Unlike `endSession`, this keeps queued actions, since this screen cannot ask about them. */}
-        <Button label="Sign out" variant="secondary" onPress={() => void signOut(auth)} />
+        <Button label="Sign out" variant="secondary" onPress={requestSignOut} />
       </PlainScreen>
     );
   }

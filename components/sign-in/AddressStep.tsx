@@ -18,13 +18,18 @@ const FIELD_PROPS_BY_METHOD = {
   phone: { ...PHONE_FIELD_PROPS, hint: "We'll text a code to the number in your profile." },
 };
 
+const SIGN_OUT_MESSAGES = {
+  removed: 'Your account is no longer part of the team.',
+  expired: "Your session has ended. Alerts won't ring on this phone until you sign in again.",
+};
+
 interface AddressStepProps {
   form: UseFormReturn<SignInAddress>;
   onSubmit: (address: SignInAddress) => Promise<void>;
 }
 
 export function AddressStep({ form, onSubmit }: AddressStepProps) {
-  const wasRemoved = useSignOutReason() === 'removed';
+  const signOutReason = useSignOutReason();
   const method = useWatch({ control: form.control, name: 'method' });
   const { errors, isSubmitting } = form.formState;
   const submitAddress = form.handleSubmit((address) =>
@@ -46,12 +51,12 @@ export function AddressStep({ form, onSubmit }: AddressStepProps) {
           Alerts that reach whoever is on duty.
         </Text>
       </Column>
-      {wasRemoved && (
+      {signOutReason && signOutReason !== 'requested' && (
         <Banner
           tone="major"
           icon="account-off-outline"
           title="You were signed out"
-          message="Your account is no longer part of the team."
+          message={SIGN_OUT_MESSAGES[signOutReason]}
         />
       )}
       <SegmentedControl label="Sign in by" options={METHOD_OPTIONS} value={method} onChange={selectMethod} />

@@ -22,7 +22,7 @@ export function useSignOut() {
     await services.api
       .call(removeDeviceEndpoint, { params, timeoutMs: REMOVE_DEVICE_TIMEOUT_MS })
       .catch(() => undefined);
-    await endSession(services, storage, null);
+    await endSession(services, storage, 'requested');
   }
 
   /** Asks first, through `SignOutDialog`, when signing out would discard actions. */
@@ -35,7 +35,7 @@ export function useSignOut() {
     signOut,
     confirmSignOut,
     /** Neither asks nor calls the server. For an account that no longer exists. */
-    endSession: () => endSession(services, storage, null),
+    endSession: () => endSession(services, storage, 'requested'),
     isSigningOut,
   };
 }

@@ -20,6 +20,7 @@ export function useSignedInUserId(): string | null | undefined {
     void storedUserId.then((id) => id && setUserId((currentId) => (currentId === undefined ? id : currentId)));
 
     async function storeUserId(previousId: string | null, nextId: string | null) {
+      if (previousId && !nextId) useSignOutStore.setState(({ reason }) => ({ reason: reason ?? 'expired' }));
       if (previousId && previousId !== nextId) await clearTeamData(services, previousId);
       await (nextId ? AsyncStorage.setItem(STORAGE_KEY, nextId) : AsyncStorage.removeItem(STORAGE_KEY));
     }

@@ -1,10 +1,11 @@
 import { create } from 'zustand';
 
-export type SignOutReason = 'removed' | null;
+/** `expired`: Firebase Auth ended the session, because its refresh token was revoked or is no longer valid. */
+export type SignOutReason = 'requested' | 'removed' | 'expired';
 
 interface SignOutState {
   step: 'idle' | 'confirming' | 'signingOut';
-  reason: SignOutReason;
+  reason: SignOutReason | null;
 }
 
 export const useSignOutStore = create<SignOutState>(() => ({ step: 'idle', reason: null }));
