@@ -278,3 +278,14 @@ describe('cost', () => {
     expect(getRenderedTexts()).toEqual([expect.stringMatching(/^Escalates in 4:\d\d$/)]);
   });
 });
+
+test('keeps listing the other alerts, and asks for an update, when one has an unknown format', async () => {
+  const { team } = await launchAsAna();
+  const alertId = await raiseAlert(team, { title: 'Disk full' });
+  await server.updateDocument(`teams/${team.teamId}/alerts/${alertId}`, { origin: 'satellite' });
+
+  await raiseAlert(team, { title: 'Pump stopped' });
+
+  expect(await findRow('Pump stopped')).toBeOnTheScreen();
+  expect(screen.getByText('Update the app to see them.')).toBeOnTheScreen();
+});

@@ -51,7 +51,7 @@ export function useAlertList(filter: AlertFilter) {
   }, [query.data, isIncomplete, firstPage, openAlerts, actions, member]);
   const alerts = useMemo(() => filterAlerts(loadedAlerts, filter, member.id), [loadedAlerts, filter, member.id]);
 
-  const hasMore = query.data !== undefined && query.data.length >= limit;
+  const hasMore = query.data !== undefined && query.data.length + query.invalidCount >= limit;
   return {
     alerts,
     loadedCount: query.data?.length ?? 0,

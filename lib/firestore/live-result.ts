@@ -5,6 +5,8 @@ import type { SnapshotStorage } from './snapshot-storage';
 
 export interface LiveState {
   documents: StoredDocument[] | undefined;
+  /** Documents in an unknown format that a query left out of `documents`. `error` reports them too. */
+  invalidCount: number;
   isLoading: boolean;
   /** True until the server has confirmed `documents`, and again while it is unreachable. */
   isFromCache: boolean;
@@ -12,12 +14,16 @@ export interface LiveState {
 }
 
 export const PERMISSION_DENIED_CODE = 'permission-denied';
+export const INVALID_DOCUMENT_CODE = 'invalid_document';
 
 const OFFLINE_ERROR = new ApiError(null, {
   code: 'offline',
   message: "You're offline. This loads when you reconnect.",
 });
-const FORMAT_ERROR = new ApiError(500, { code: 'invalid_document', message: "This can't be shown. Update the app." });
+const FORMAT_ERROR = new ApiError(500, {
+  code: INVALID_DOCUMENT_CODE,
+  message: "This can't be shown. Update the app.",
+});
 
 function createListenerError(code: string): ApiError {
   return code === PERMISSION_DENIED_CODE
@@ -52,7 +58,7 @@ export class LiveResult {
     private readonly storage: SnapshotStorage,
     initialDocuments?: StoredDocument[],
   ) {
-    this.state = { documents: initialDocuments, isLoading: true, isFromCache: true, error: null };
+    this.state = { documents: initialDocuments, invalidCount: 0, isLoading: true, isFromCache: true, error: null };
   }
 
   get isInUse(): boolean {
@@ -92,13 +98,10 @@ export class LiveResult {
     );
   }
 
-  private parseDocuments(documents: unknown): StoredDocument[] | undefined {
-    return this.request.collection.schema.array().safeParse(documents).data;
-  }
-
   /** A stored result that is unreadable or in an older format counts as absent. */
   private async restore(): Promise<void> {
-    const documents = this.parseDocuments(await this.storage.load(getRequestKey(this.request)).catch(() => null));
+    const storedDocuments = await this.storage.load(getRequestKey(this.request)).catch(() => null);
+    const documents = this.request.collection.schema.array().safeParse(storedDocuments).data;
     if (!documents || this.hasServerSnapshot) return;
     const { error } = this.state;
     this.update({ documents, isLoading: false, error: error === OFFLINE_ERROR ? null : error });
@@ -110,12 +113,16 @@ export class LiveResult {
     if (isIncomplete && this.state.documents) return this.update({ isLoading: false, isFromCache });
     if (isIncomplete && rawDocuments.length === 0) return this.update({ isLoading: false, error: OFFLINE_ERROR });
 
-    const parsedDocuments = this.parseDocuments(rawDocuments);
-    if (!parsedDocuments) return this.update({ isLoading: false, error: FORMAT_ERROR });
+    const { collection, documentId } = this.request;
+    const parsedDocuments = rawDocuments.flatMap((document) => collection.schema.safeParse(document).data ?? []);
+    const invalidCount = rawDocuments.length - parsedDocuments.length;
+    const error = invalidCount > 0 ? FORMAT_ERROR : null;
+    // For a single document, an empty result would mean that it does not exist.
+    if (error && documentId !== undefined) return this.update({ isLoading: false, error });
 
     this.hasServerSnapshot ||= !isFromCache;
     const documents = reuseUnchanged(this.state.documents, parsedDocuments);
-    this.update({ documents, isLoading: false, isFromCache, error: null });
+    this.update({ documents, invalidCount, isLoading: false, isFromCache, error });
     if (this.request.persist && !isFromCache && documents !== this.savedDocuments) void this.save(documents);
   }
 

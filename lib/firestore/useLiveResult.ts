@@ -9,7 +9,13 @@ export interface LiveData<Data> extends Omit<LiveState, 'documents'> {
   retry(): void;
 }
 
-const DISABLED_STATE: LiveState = { documents: undefined, isLoading: false, isFromCache: false, error: null };
+const DISABLED_STATE: LiveState = {
+  documents: undefined,
+  invalidCount: 0,
+  isLoading: false,
+  isFromCache: false,
+  error: null,
+};
 const DISABLED_RESULT = { getState: () => DISABLED_STATE, subscribe: () => () => undefined, reload: () => undefined };
 
 export function useLiveResult(request: LiveRequest | null) {

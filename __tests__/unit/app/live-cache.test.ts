@@ -52,7 +52,13 @@ test('shares one listener between equal requests', async () => {
 test('shows stored documents before the server answers', async () => {
   const { result } = await relaunchWithStored([PUMP_1]);
 
-  expect(result.getState()).toEqual({ documents: [PUMP_1], isLoading: false, isFromCache: true, error: null });
+  expect(result.getState()).toEqual({
+    documents: [PUMP_1],
+    invalidCount: 0,
+    isLoading: false,
+    isFromCache: true,
+    error: null,
+  });
 });
 
 test.each([
@@ -81,6 +87,28 @@ test('reports offline, not an empty list, when nothing is stored', async () => {
   await cache.emit([], { isFromCache: true });
 
   expect(result.getState()).toMatchObject({ documents: undefined, error: { code: 'offline' } });
+});
+
+test('lists the other documents, and reports an error, when one has an unknown format', async () => {
+  const cache = launchCache();
+  const result = await cache.subscribe();
+
+  await cache.emit([PUMP_1, { id: 'pump-3' }, PUMP_2]);
+
+  expect(result.getState()).toMatchObject({
+    documents: [PUMP_1, PUMP_2],
+    invalidCount: 1,
+    error: { code: 'invalid_document' },
+  });
+});
+
+test('does not report a single document in an unknown format as missing', async () => {
+  const cache = launchCache();
+  const result = await cache.subscribe({ documentId: 'pump-3' });
+
+  await cache.emit([{ id: 'pump-3' }]);
+
+  expect(result.getState()).toMatchObject({ documents: undefined, error: { code: 'invalid_document' } });
 });
 
 test('keeps the identity of a document that did not change', async () => {

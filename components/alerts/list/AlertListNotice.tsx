@@ -2,13 +2,24 @@ import { Banner } from '@/components/ui';
 import type { AlertList } from '@/hooks/alerts/useAlertList';
 import { type AlertFilter, hasLocalCriteria } from '@/lib/alerts/alert-filter';
 import { formatCount } from '@/domain/text';
+import { INVALID_DOCUMENT_CODE } from '@/lib/firestore/live-result';
 
 const SEARCHED_FIELDS = 'In title, text, source, category and parameters.';
 
-/** Says when the rows are not the whole answer: the listener has failed, or a search covers only part of the history. */
+/** Says when the rows are not the whole answer: the listener failed, alerts are unreadable, or a search is partial. */
 export function AlertListNotice({ list, filter }: { list: AlertList; filter: AlertFilter }) {
   if (list.error) {
     if (list.alerts.length === 0) return null;
+    if (list.error.code === INVALID_DOCUMENT_CODE) {
+      return (
+        <Banner
+          tone="critical"
+          icon="update"
+          title="Some alerts can't be shown"
+          message="Update the app to see them."
+        />
+      );
+    }
     return (
       <Banner
         tone="critical"
