@@ -225,6 +225,32 @@ describe('offline', () => {
     await expectView();
   });
 
+  test('records a view of an alert that was opened and left before the reconnect', async () => {
+    const { app, team, ana } = await launchAsAna();
+    const alertId = await raiseAlert(team, { title: TITLE });
+    await screen.findByText(TITLE);
+    await app.setAirplaneMode(true);
+    await openAlert(TITLE);
+    await pressControl('Back');
+
+    await app.setAirplaneMode(false);
+
+    await waitFor(async () => expect((await getStoredAlert(team, alertId)).viewedUserIds).toEqual([ana.userId]));
+  });
+
+  test('does not count a queued view as an action that waits to be sent', async () => {
+    const { app, team } = await launchAsAna();
+    await raiseAlert(team, { title: TITLE });
+    await screen.findByText(TITLE);
+    await app.setAirplaneMode(true);
+    await openAlert(TITLE);
+
+    await pressControl('Acknowledge');
+    await pressControl('Back');
+
+    expect(await screen.findByText('1 action will be sent when you reconnect')).toBeOnTheScreen();
+  });
+
   test('reports a queued action that the server rejects, and shows the actual state', async () => {
     const { app, ben, alertId } = await launchOnDetail();
     await app.setAirplaneMode(true);

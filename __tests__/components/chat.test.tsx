@@ -234,6 +234,7 @@ describe('offline', () => {
       userId: team.ana.userId,
       teamId: team.teamId,
       idempotencyKey: 'key',
+      createdAt: new Date(),
     };
     const payload = { messageId: generateId(), channelId: team.teamId, text: 'Once' };
     await chatMessageHandler.send(payload, context);

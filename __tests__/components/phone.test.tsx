@@ -21,6 +21,7 @@ import { getChannelId } from '@/domain/push-channels';
 import type { PushNotification } from '@/domain/push-notification';
 import { getInstallationId } from '@/lib/installation-id';
 import type { PushReadiness } from '@/lib/services/push-service';
+import { useToastStore } from '@/lib/stores/toast-store';
 
 const mockPlayer = { play: jest.fn(), addListener: () => ({ remove: () => undefined }) };
 jest.mock('expo-video', () => ({ useVideoPlayer: () => mockPlayer, VideoView: () => null }));
@@ -238,6 +239,30 @@ describe('notifications', () => {
       { name: 'Tabs' },
       { name: 'AlertDetail', params: { alertId } },
     ]);
+  });
+
+  test('records a view when the notification of the alert on screen is tapped', async () => {
+    const { app, team, ana } = await launchRegistered();
+    const { alertId, notification } = await raisePush(team, app.push);
+    await app.navigate('AlertDetail', { alertId });
+    await screen.findByText('Opened by you');
+    // A rise in severity empties the list, which restarts the critical repeat.
+    await server.updateDocument(`teams/${team.teamId}/alerts/${alertId}`, { viewedUserIds: [] });
+
+    act(() => app.push.open(notification));
+
+    await waitFor(async () => expect((await getStoredAlert(team, alertId)).viewedUserIds).toEqual([ana.userId]));
+  });
+
+  test('shows no toast when the server rejects a view', async () => {
+    const { app, team } = await launchRegistered();
+    const { notification } = await raisePush(team, app.push);
+
+    // The link opens the real alert, whose view is sent after the rejected one.
+    act(() => app.push.open({ ...notification, alertId: 'unknown-alert' }));
+
+    await screen.findByText('Opened by you');
+    expect(useToastStore.getState().toast).toBeNull();
   });
 
   test('acknowledges once when Acknowledge is tapped while the app is terminated', async () => {

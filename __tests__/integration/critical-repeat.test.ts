@@ -1,5 +1,5 @@
 import { acknowledgeAlertEndpoint, viewAlertEndpoint } from '@/domain/api/alert-endpoints';
-import { DAY_MS, MINUTE_MS } from '@/domain/primitives';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/domain/primitives';
 import { PipelineDriver } from '../support/pipeline-driver';
 import { setUpTestServer } from '../support/set-up-test-server';
 
@@ -31,6 +31,21 @@ test('stops repeating only for the member who opened the alert', async () => {
   await server.advanceTime(MINUTE_MS);
 
   expect(driver.takeSends()).toEqual(['push Ben']);
+});
+
+test('keeps repeating when a view from before the rise to critical arrives late', async () => {
+  const driver = await PipelineDriver.create(server);
+  const event = { title: 'Pump 4 overheating', dedupKey: 'pump-4' };
+  await server.postWebhook(driver.team, { ...event, severity: 'major' });
+  const viewedAt = server.clock.now().toISOString();
+  await server.advanceTime(SECOND_MS);
+  await server.postWebhook(driver.team, { ...event, severity: 'critical' });
+  const alertId = server.takeSends()[0]?.alertId ?? '';
+
+  await server.call(driver.ana, viewAlertEndpoint, { params: { alertId }, body: { viewedAt } });
+  await server.advanceTime(MINUTE_MS);
+
+  expect(driver.takeSends()).toEqual(['push Ana']);
 });
 
 test('stops repeating for everybody once anyone acknowledges', async () => {

@@ -15,7 +15,7 @@ import { annotationSchema, MAX_ANNOTATION_LENGTH } from '../annotation';
 import { auditEntrySchema } from '../audit-entry';
 import { deliverySchema } from '../delivery';
 import { MAX_REMINDER_MINUTES } from '../escalation-policy';
-import { idSchema } from '../primitives';
+import { idSchema, isoDateTimeSchema } from '../primitives';
 import { severitySchema } from '../severity';
 import { defineEndpoint } from './endpoint';
 import { createPageSchema, pageQuerySchema } from './pagination';
@@ -118,6 +118,8 @@ export const viewAlertEndpoint = defineEndpoint({
   ...alertCommand,
   path: '/alerts/{alertId}/view',
   summary: 'Record that the caller opened an alert, which stops its critical repeat for the caller',
+  /** A client that queues the view says when it happened. The default is now. */
+  body: z.object({ viewedAt: isoDateTimeSchema.optional() }),
 });
 
 export const assignAlertEndpoint = defineEndpoint({

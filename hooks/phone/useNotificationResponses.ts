@@ -11,8 +11,10 @@ export function useNotificationResponses(): void {
 
   useEffect(
     () =>
-      push.onOpen(({ action, notification: { alertId, link } }) => {
+      push.onOpen(({ action, notification: { kind, alertId, link } }) => {
         if (action === 'acknowledge' && alertId) void outbox.enqueue('acknowledge', { alertId });
+        // The link starts no new visit if the alert is already on screen, so the tap itself counts as a view.
+        if (action === 'open' && kind === 'alert' && alertId) void outbox.enqueue('view', { alertId });
         linkTo(`/${link}`);
       }),
     [push, outbox, linkTo],

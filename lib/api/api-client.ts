@@ -8,7 +8,7 @@ import {
   type QueryInput,
   type ResponseOutput,
 } from '@/domain/api/endpoint';
-import { ApiError, createNetworkError } from './api-error';
+import { ApiError, createGatewayError, createNetworkError } from './api-error';
 import { withTimeout } from './with-timeout';
 
 interface RequestOptions {
@@ -46,7 +46,8 @@ function throwNetworkError(): never {
 /** An error body in another format comes from a proxy or a captive portal, and is not the API's verdict. */
 async function readError(response: Response): Promise<ApiError> {
   const result = errorResponseSchema.safeParse(await response.json().catch(() => null));
-  return result.success ? new ApiError(response.status, result.data.error) : createNetworkError();
+  if (result.success) return new ApiError(response.status, result.data.error);
+  return response.status >= 500 ? createGatewayError() : createNetworkError();
 }
 
 export function createApiClient({ apiUrl, auth }: { apiUrl: string; auth: Auth }): ApiClient {

@@ -35,6 +35,16 @@ export function createTimeoutError(): ApiError {
   return new ApiError(null, { code: 'timeout', message: 'Rousewell took too long to answer. Try again.' });
 }
 
+/** For a 5xx status from the hosting platform, as after a crash of the function. */
+export function createGatewayError(): ApiError {
+  return new ApiError(null, { code: 'gateway', message: createNetworkError().message });
+}
+
+/** True when the connection failed, so that any other request would have failed too. */
+export function isConnectionError(error: unknown): boolean {
+  return error instanceof ApiError && error.code === 'network';
+}
+
 /** True when the same request can succeed later. A 401 qualifies, because the ID token is renewed. */
 export function isRetryableError(error: unknown): boolean {
   if (!(error instanceof ApiError)) return false;

@@ -6,6 +6,8 @@ export interface SendContext {
   teamId: string;
   /** The same for every attempt at one action. */
   idempotencyKey: string;
+  /** When the action was queued, on the server's clock. */
+  createdAt: Date;
 }
 
 /** How one type of action reaches the server. `Payload` must survive `JSON.stringify`. */

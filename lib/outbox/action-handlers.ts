@@ -6,6 +6,7 @@ import { chatMessageHandler } from './handlers/chat-message';
 import { closeHandler } from './handlers/close';
 import { createAlertHandler } from './handlers/create-alert';
 import { setAlertLocationHandler } from './handlers/set-alert-location';
+import { viewHandler } from './handlers/view';
 
 /** Queued actions outlive an app update, so a key and its payload's format must stay compatible. */
 const handlers = {
@@ -16,6 +17,7 @@ const handlers = {
   close: closeHandler,
   createAlert: createAlertHandler,
   setAlertLocation: setAlertLocationHandler,
+  view: viewHandler,
 };
 
 export type ActionPayloads = { [Type in keyof typeof handlers]: Parameters<(typeof handlers)[Type]['send']>[0] };

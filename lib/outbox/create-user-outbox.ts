@@ -9,9 +9,9 @@ import type { KeyValueStorage } from '@/lib/user-storage';
 import type { SendContext } from './action-handler';
 import { ACTION_HANDLERS } from './action-handlers';
 import { Outbox } from './outbox';
-import { type ActionType, getActionAlertId, type OutboxAction } from './outbox-action';
+import { type ActionType, getActionAlertId, isSilent, type OutboxAction } from './outbox-action';
 
-interface UserOutboxOptions extends Omit<SendContext, 'idempotencyKey'> {
+interface UserOutboxOptions extends Omit<SendContext, 'idempotencyKey' | 'createdAt'> {
   storage: KeyValueStorage;
   liveCache: LiveCache;
 }
@@ -23,8 +23,8 @@ function showFailure(message: string): void {
 
 /** Connects an outbox to the action handlers and to the screens. */
 export function createUserOutbox({ storage, liveCache, ...context }: UserOutboxOptions): Outbox {
-  function send<Type extends ActionType>({ id, type, payload }: OutboxAction<Type>) {
-    return ACTION_HANDLERS[type].send(payload, { ...context, idempotencyKey: id });
+  function send<Type extends ActionType>({ id, type, payload, createdAt }: OutboxAction<Type>) {
+    return ACTION_HANDLERS[type].send(payload, { ...context, idempotencyKey: id, createdAt });
   }
 
   return new Outbox({
@@ -33,8 +33,11 @@ export function createUserOutbox({ storage, liveCache, ...context }: UserOutboxO
     getNow: getServerNow,
     send,
     keepsRejected: ({ type }) => ACTION_HANDLERS[type].keepsRejected ?? false,
-    onStorageFailure: () => showFailure("That wasn't saved or sent. Free some storage on this phone and try again."),
+    onStorageFailure(action) {
+      if (!isSilent(action)) showFailure("That wasn't saved or sent. Free some storage on this phone and try again.");
+    },
     onRejected(action, error) {
+      if (isSilent(action)) return;
       showFailure(getErrorMessage(error));
       if (getActionAlertId(action)) liveCache.reload(getAlertsCollection(context.teamId).path);
     },

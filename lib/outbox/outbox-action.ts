@@ -4,7 +4,7 @@ export type ActionType = keyof ActionPayloads;
 
 /**
  * - `sending`: under way, or queued behind an action that is.
- * - `waiting`: the queue's last attempt failed, or the action was restored at launch.
+ * - `waiting`: its lane's last attempt failed, or the action was restored at launch.
  * - `sent`: applied by the server. It stays for a moment, so that overlays last until the listeners catch up.
  * - `rejected`: refused by the server, and kept for a handler with `keepsRejected`.
  */
@@ -26,11 +26,26 @@ export function isQueued({ status }: OutboxAction): boolean {
   return status === 'sending' || status === 'waiting';
 }
 
-/** An `upload` can take minutes, so it waits for earlier actions but holds no later `command` back. */
-export type Lane = 'command' | 'upload';
+/** A silent action is queued by the app itself. No screen counts it, and its failure shows no toast. */
+export function isSilent({ type }: OutboxAction): boolean {
+  return type === 'view';
+}
+
+/** Lanes send independently, so that a slow upload, chat message or view never delays an acknowledgement. */
+export const LANES = ['command', 'upload', 'chat', 'view'] as const;
+export type Lane = (typeof LANES)[number];
+
+const LANES_BY_TYPE: Partial<Record<ActionType, Lane>> = { attachPhoto: 'upload', chatMessage: 'chat', view: 'view' };
 
 export function getLane({ type }: OutboxAction): Lane {
-  return type === 'attachPhoto' ? 'upload' : 'command';
+  return LANES_BY_TYPE[type] ?? 'command';
+}
+
+/** True if `action` is not sent while `earlier` is queued. An upload needs its alert to exist on the server. */
+export function isQueuedBehind(action: OutboxAction, earlier: OutboxAction): boolean {
+  if (getLane(action) === getLane(earlier)) return true;
+  const isSameAlert = getActionAlertId(action) === getActionAlertId(earlier);
+  return getLane(action) === 'upload' && getLane(earlier) === 'command' && isSameAlert;
 }
 
 export function getActionAlertId({ payload }: OutboxAction): string | null {

@@ -1,13 +1,23 @@
 import { createStore } from 'zustand/vanilla';
 import { SECOND_MS } from '@/domain/primitives';
-import { isRetryableError } from '@/lib/api/api-error';
+import { isConnectionError, isRetryableError } from '@/lib/api/api-error';
 import type { KeyValueStorage } from '@/lib/user-storage';
 import type { ActionPayloads } from './action-handlers';
-import { type ActionType, getLane, isQueued, type Lane, type OutboxAction } from './outbox-action';
+import {
+  type ActionType,
+  getActionAlertId,
+  getLane,
+  isQueued,
+  isQueuedBehind,
+  type Lane,
+  LANES,
+  type OutboxAction,
+} from './outbox-action';
 import { loadActions, saveActions } from './outbox-storage';
 
 const SENT_RETENTION_MS = 3 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = 15 * SECOND_MS;
+const STALLED_ATTEMPT_COUNT = 3;
 
 export interface OutboxDependencies {
   storage: KeyValueStorage;
@@ -16,7 +26,7 @@ export interface OutboxDependencies {
   send(action: OutboxAction): Promise<unknown>;
   keepsRejected(action: OutboxAction): boolean;
   onRejected(action: OutboxAction, error: unknown): void;
-  onStorageFailure(): void;
+  onStorageFailure(action: OutboxAction): void;
 }
 
 type Change = (actions: OutboxAction[]) => OutboxAction[];
@@ -35,12 +45,16 @@ const recordFailedAttempt =
   (failed: OutboxAction): Change =>
   (actions) =>
     actions.map((action) =>
-      isQueued(action) && (getLane(failed) === 'command' || getLane(action) === 'upload')
+      isQueued(action) && isQueuedBehind(action, failed)
         ? { ...action, status: 'waiting', attempts: action.attempts + Number(action.id === failed.id) }
         : action,
     );
 
-/** One user's durable queue. Each lane sends one action at a time, in order, until the server applies or rejects it. */
+/**
+ * One user's durable queue. Each lane sends one action at a time, in order, until the server applies or rejects it.
+ * An action that the server still fails at attempt `STALLED_ATTEMPT_COUNT` is stalled: it is retried as before, but
+ * blocks only the later actions on its own alert.
+ */
 export class Outbox {
   readonly store = createStore<{ actions: OutboxAction[] }>(() => ({ actions: [] }));
 
@@ -67,14 +81,21 @@ export class Outbox {
   /** Resolves to true once the action is stored, and only then shows it to the screens. */
   enqueue = async <Type extends ActionType>(type: Type, payload: ActionPayloads[Type]): Promise<boolean> => {
     const { generateId, getNow, onStorageFailure } = this.dependencies;
-    const action = { id: generateId(), type, payload, createdAt: getNow(), attempts: 0 };
+    const action = {
+      id: generateId(),
+      type,
+      payload,
+      createdAt: getNow(),
+      attempts: 0,
+      status: 'sending',
+    } as OutboxAction;
     const appendAction: Change = (actions) => {
-      const isBlocked = actions.some((queued) => queued.status === 'waiting' && getLane(queued) === 'command');
-      return [...actions, { ...action, status: isBlocked ? 'waiting' : 'sending' } as OutboxAction];
+      const isBlocked = actions.some((queued) => queued.status === 'waiting' && isQueuedBehind(action, queued));
+      return [...actions, isBlocked ? { ...action, status: 'waiting' } : action];
     };
     const isStored = await this.applyChange(appendAction, { requiresStorage: true });
     if (isStored) this.flush();
-    else onStorageFailure();
+    else onStorageFailure(action);
     return isStored;
   };
 
@@ -90,41 +111,48 @@ export class Outbox {
 
   /** Attempts the queue now instead of at the next retry time. */
   flush = (): void => {
-    void this.flushLane('command');
-    void this.flushLane('upload');
+    LANES.forEach((lane) => void this.flushLane(lane));
   };
 
   private async flushLane(lane: Lane): Promise<void> {
     if (this.flushingLanes.has(lane)) return;
     this.flushingLanes.add(lane);
     clearTimeout(this.retryTimers.get(lane));
-    for (let action = this.getNextAction(lane); action; action = this.getNextAction(lane)) {
-      if ((await this.sendAction(action)) === 'retry') {
-        const retryLane = () => void this.flushLane(lane);
-        const delayMs = Math.min(2 ** action.attempts * SECOND_MS, MAX_RETRY_DELAY_MS);
-        if (this.isRunning) this.retryTimers.set(lane, setTimeout(retryLane, delayMs));
-        break;
-      }
+    const failedActions: OutboxAction[] = [];
+    const getNextAction = () => this.getNextAction(lane, failedActions.map(getActionAlertId));
+    for (let action = getNextAction(); action; action = getNextAction()) {
+      const outcome = await this.sendAction(action);
+      if (outcome !== 'done') failedActions.push(action);
+      if (outcome === 'failed') break;
       if (lane === 'command') void this.flushLane('upload');
     }
     this.flushingLanes.delete(lane);
+
+    const lastFailedAction = failedActions.at(-1);
+    if (!lastFailedAction || !this.isRunning) return;
+    const retryLane = () => void this.flushLane(lane);
+    const delayMs = Math.min(2 ** lastFailedAction.attempts * SECOND_MS, MAX_RETRY_DELAY_MS);
+    this.retryTimers.set(lane, setTimeout(retryLane, delayMs));
   }
 
-  private getNextAction(lane: Lane): OutboxAction | undefined {
-    const queuedActions = this.isRunning ? this.store.getState().actions.filter(isQueued) : [];
-    // An upload starts only at the head of the queue, where its alert exists on the server.
-    const candidates = lane === 'upload' ? queuedActions.slice(0, 1) : queuedActions;
-    return candidates.find((action) => getLane(action) === lane);
+  private getNextAction(lane: Lane, skippedAlertIds: (string | null)[]): OutboxAction | undefined {
+    const candidates = (this.isRunning ? this.store.getState().actions : [])
+      .filter(isQueued)
+      .filter((action) => !skippedAlertIds.includes(getActionAlertId(action)));
+    return candidates.find(
+      (action, index) =>
+        getLane(action) === lane && !candidates.slice(0, index).some((earlier) => isQueuedBehind(action, earlier)),
+    );
   }
 
-  private async sendAction(action: OutboxAction): Promise<'done' | 'retry'> {
+  private async sendAction(action: OutboxAction): Promise<'done' | 'failed' | 'stalled'> {
     const { send, keepsRejected, onRejected } = this.dependencies;
     try {
       await send(action);
     } catch (error) {
       if (isRetryableError(error)) {
         await this.applyChange(recordFailedAttempt(action));
-        return 'retry';
+        return action.attempts + 1 >= STALLED_ATTEMPT_COUNT && !isConnectionError(error) ? 'stalled' : 'failed';
       }
       await this.applyChange(keepsRejected(action) ? setStatus(action.id, 'rejected') : removeAction(action.id));
       if (this.isRunning) onRejected(action, error);

@@ -1,5 +1,5 @@
 import { createMemoryStorage } from '@/__tests__/support/app/memory-storage';
-import { ApiError, createNetworkError } from '@/lib/api/api-error';
+import { ApiError, createGatewayError, createNetworkError, createTimeoutError } from '@/lib/api/api-error';
 import { Outbox, type OutboxDependencies } from '@/lib/outbox/outbox';
 import { getActionAlertId } from '@/lib/outbox/outbox-action';
 
@@ -22,6 +22,7 @@ async function startOutbox(overrides: Partial<OutboxDependencies> = {}) {
 
 const getStatuses = (outbox: Outbox) => outbox.store.getState().actions.map(({ status }) => status);
 const failWithNetworkError = () => Promise.reject(createNetworkError());
+const neverSettle = () => new Promise(() => undefined);
 
 async function acknowledge(outbox: Outbox, alertId: string) {
   await outbox.enqueue('acknowledge', { alertId });
@@ -123,9 +124,65 @@ test('sends nothing after it is stopped', async () => {
   expect(send).toHaveBeenCalledTimes(1);
 });
 
+test.each([
+  ['chatMessage', { messageId: 'message-1', channelId: 'a', text: 'On my way' }],
+  ['view', { alertId: 'a' }],
+] as const)('sends an acknowledgement while an earlier %s hangs', async (hangingType, payload) => {
+  const outbox = await startOutbox({ send: async ({ type }) => type === hangingType && neverSettle() });
+  await outbox.enqueue(hangingType, payload);
+
+  await acknowledge(outbox, 'a');
+
+  expect(getStatuses(outbox)).toEqual(['sending', 'sent']);
+});
+
+describe('an action that the server keeps failing', () => {
+  const SERVER_ERROR = new ApiError(500, { code: 'internal', message: 'Something went wrong' });
+
+  /** Queues an annotation on alert `a` that fails with `error` until `recover` is called. */
+  async function startWithFailingAction(error: ApiError) {
+    const appliedActions: string[] = [];
+    let isFailing = true;
+    const outbox = await startOutbox({
+      async send(action) {
+        if (isFailing && action.type === 'annotate') throw error;
+        appliedActions.push(`${action.type} ${getActionAlertId(action)}`);
+      },
+    });
+    await outbox.enqueue('annotate', { alertId: 'a', annotationId: 'note-1', text: 'Valve replaced' });
+    const recover = () => {
+      isFailing = false;
+    };
+    return { outbox, appliedActions, recover };
+  }
+
+  test.each([SERVER_ERROR, createGatewayError(), createTimeoutError()])(
+    'with code $code stops blocking other alerts at its third attempt',
+    async (error) => {
+      const { outbox, appliedActions } = await startWithFailingAction(error);
+      await acknowledge(outbox, 'b');
+      expect(appliedActions).toEqual([]);
+
+      await jest.advanceTimersByTimeAsync(3000);
+
+      expect(appliedActions).toEqual(['acknowledge b']);
+    },
+  );
+
+  test('is still applied before the later actions on its own alert', async () => {
+    const { outbox, appliedActions, recover } = await startWithFailingAction(SERVER_ERROR);
+    await outbox.enqueue('close', { alertId: 'a' });
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    recover();
+    await jest.advanceTimersByTimeAsync(15_000);
+
+    expect(appliedActions).toEqual(['annotate a', 'close a']);
+  });
+});
+
 describe('a photo upload', () => {
   const photo = { uri: 'file:///photo.jpeg', mime: 'image/jpeg' };
-  const neverSettle = () => new Promise(() => undefined);
 
   test.each([
     ['is under way', neverSettle, 'sending'],
@@ -139,7 +196,7 @@ describe('a photo upload', () => {
     expect(getStatuses(outbox)).toEqual([uploadStatus, 'sent']);
   });
 
-  test('starts only once every earlier action is sent', async () => {
+  test('starts only once the earlier commands on its alert are sent', async () => {
     const send = jest.fn().mockReturnValueOnce(new Promise((resolve) => setTimeout(resolve, 500)));
     const outbox = await startOutbox({ send });
     await acknowledge(outbox, 'a');

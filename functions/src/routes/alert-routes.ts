@@ -91,9 +91,9 @@ export const alertRoutes = [
     return toAlertResource(await remindMember(transaction, alert, caller, body.minutes));
   }),
 
-  implementRoute(viewAlertEndpoint, async ({ transaction, caller, params }) => {
+  implementRoute(viewAlertEndpoint, async ({ transaction, caller, params, body }) => {
     const alert = await getTeamAlert(transaction, caller.teamId, params.alertId);
-    return toAlertResource(recordView(transaction, alert, caller));
+    return toAlertResource(await recordView(transaction, alert, caller, body.viewedAt));
   }),
 
   implementRoute(setAlertLocationEndpoint, async ({ transaction, caller, params, body }) => {

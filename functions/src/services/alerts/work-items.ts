@@ -1,6 +1,6 @@
 import type { Alert } from '@/domain/alert';
 import type { Annotation } from '@/domain/annotation';
-import { getAnnotationsCollection, teamsCollection } from '@/domain/collections';
+import { getAnnotationsCollection, getAuditCollection, teamsCollection } from '@/domain/collections';
 import { hasNextLevel } from '@/domain/escalation-policy';
 import type { Member } from '@/domain/member';
 import type { Transaction } from '../../db/transaction';
@@ -55,9 +55,22 @@ export async function remindMember(
   return setReminder(transaction, alert, member, minutes);
 }
 
-/** Records the first time that `member` opens an open alert. */
-export function recordView(transaction: Transaction, alert: Alert, member: Member): Alert {
+async function wasSeverityRaisedAfter(transaction: Transaction, alert: Alert, time: Date): Promise<boolean> {
+  const entries = await transaction.query(getAuditCollection(alert.teamId, alert.id), (query) =>
+    query.where('action', '==', 'severity_raised'),
+  );
+  return entries.some(({ at }) => at > time);
+}
+
+/** Records the first time that `member` opens an open alert. A view from before a rise in severity does not count. */
+export async function recordView(
+  transaction: Transaction,
+  alert: Alert,
+  member: Member,
+  viewedAt?: Date,
+): Promise<Alert> {
   if (alert.status !== 'open' || alert.viewedUserIds.includes(member.id)) return alert;
+  if (viewedAt && (await wasSeverityRaisedAfter(transaction, alert, viewedAt))) return alert;
   addAuditEntry(transaction, alert, { action: 'viewed' }, toMemberActor(member));
   return updateAlert(transaction, alert, { viewedUserIds: [...alert.viewedUserIds, member.id] });
 }
