@@ -33,7 +33,7 @@ export function CopyField({ label, value, isCompact }: CopyFieldProps) {
 
   return (
     <View style={[styles.frame, styles.row]}>
-      <Column isFlexible>
+      <Column isFlexible style={styles.texts}>
         <Text variant="caption" color={isCopied ? 'success' : 'textMuted'}>
           {isCopied ? 'Copied' : label}
         </Text>

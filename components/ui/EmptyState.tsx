@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAppTheme } from '@/lib/theme/theme';
 import { radii, spacing } from '@/lib/theme/tokens';
 import type { Tone } from '@/lib/theme/tones';
@@ -6,6 +6,9 @@ import { Button, type Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
+
+// Narrow enough to clear a Fab on a 390-point screen.
+const MESSAGE_WIDTH = 240;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -17,6 +20,7 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, tone = 'neutral', action }: EmptyStateProps) {
   const { tint, pill, border } = useAppTheme().tones[tone];
+  const { fontScale } = useWindowDimensions();
   return (
     <Column gap="sm" align="center" justify="center" style={styles.container}>
       <View style={[styles.outerRing, { backgroundColor: tint }]}>
@@ -27,7 +31,7 @@ export function EmptyState({ icon, title, message, tone = 'neutral', action }: E
       <Text variant="heading" role="heading" align="center">
         {title}
       </Text>
-      <Text variant="bodySmall" color="textMuted" align="center" style={styles.message}>
+      <Text variant="bodySmall" color="textMuted" align="center" style={{ maxWidth: MESSAGE_WIDTH * fontScale }}>
         {message}
       </Text>
       {action && <Button {...action} style={styles.action} />}
@@ -46,6 +50,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     borderWidth: 1,
   },
-  message: { maxWidth: 300 },
   action: { marginTop: spacing.sm, paddingHorizontal: spacing.xl },
 });

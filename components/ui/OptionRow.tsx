@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DISABLED_OPACITY } from '@/lib/theme/tokens';
 import { Icon } from './Icon';
 import { getRowHint, RowContent, rowStyles, type RowContentProps } from './RowContent';
 import { RowFrame } from './RowFrame';
@@ -17,6 +19,7 @@ interface OptionRowProps extends RowContentProps {
 }
 
 export function OptionRow({ isSelected, onPress, role = 'radio', trailing, ...content }: OptionRowProps) {
+  const isDisabled = content.disabledReason !== undefined;
   return (
     <RowFrame trailing={trailing}>
       <Touchable
@@ -24,13 +27,17 @@ export function OptionRow({ isSelected, onPress, role = 'radio', trailing, ...co
         aria-label={content.title}
         aria-checked={isSelected}
         accessibilityHint={getRowHint(content)}
-        disabled={content.disabledReason !== undefined}
+        disabled={isDisabled}
         onPress={onPress}
         style={rowStyles.row}
       >
         <RowContent {...content} />
-        <Icon name={INDICATOR_ICONS[role][isSelected ? 'on' : 'off']} color={isSelected ? 'text' : 'textMuted'} />
+        <View style={isDisabled && styles.disabled}>
+          <Icon name={INDICATOR_ICONS[role][isSelected ? 'on' : 'off']} color={isSelected ? 'text' : 'textMuted'} />
+        </View>
       </Touchable>
     </RowFrame>
   );
 }
+
+const styles = StyleSheet.create({ disabled: { opacity: DISABLED_OPACITY } });

@@ -24,7 +24,7 @@ export function PickerField({ label, value, onPress, icon = 'chevron-down', erro
         onPress={onPress}
         style={[styles.frame, styles.row, Boolean(error) && styles.invalidFrame]}
       >
-        <Column isFlexible>
+        <Column isFlexible style={styles.texts}>
           <Text variant="caption" color="textMuted">
             {label}
           </Text>

@@ -11,6 +11,9 @@ import { Row } from './Layout';
 import { ScreenBody, type ScreenBodyProps } from './ScreenBody';
 import { ScreenFrame } from './ScreenFrame';
 import { Text } from './Text';
+import { useIsScrolled } from './useIsScrolled';
+
+const SCROLLED_TITLE_OFFSET = 64;
 
 const LEADING_BUTTONS = {
   back: { icon: 'chevron-left', label: 'Back' },
@@ -19,6 +22,8 @@ const LEADING_BUTTONS = {
 
 export interface StackScreenProps extends ScreenBodyProps {
   title?: string;
+  /** For content that starts with its own heading: shown in the header once that heading has scrolled away. */
+  scrolledTitle?: string;
   leading?: keyof typeof LEADING_BUTTONS | 'none';
   /** Replaces the default, which pops the screen. */
   onBack?: () => void;
@@ -31,6 +36,7 @@ export interface StackScreenProps extends ScreenBodyProps {
 
 export function StackScreen({
   title,
+  scrolledTitle,
   leading = 'back',
   onBack,
   actions,
@@ -41,6 +47,7 @@ export function StackScreen({
   const styles = useStyles();
   const { tones } = useAppTheme();
   const { bottom } = useSafeAreaInsets();
+  const [isScrolled, trackScroll] = useIsScrolled(SCROLLED_TITLE_OFFSET);
   return (
     <ScreenFrame gradientColor={tone && tones[tone].header}>
       <Row gap="xs" style={styles.header}>
@@ -50,11 +57,16 @@ export function StackScreen({
             {title}
           </Text>
         )}
+        {isScrolled && scrolledTitle !== undefined && (
+          <Text variant="bodyStrong" numberOfLines={1} aria-hidden style={styles.title}>
+            {scrolledTitle}
+          </Text>
+        )}
         <Row gap="xs" justify="flex-end" style={[styles.side, !actions && styles.emptySide]}>
           {actions}
         </Row>
       </Row>
-      <ScreenBody {...bodyProps} bottomInset={footer ? 0 : bottom} />
+      <ScreenBody {...bodyProps} bottomInset={footer ? 0 : bottom} onScroll={trackScroll} />
       {footer ? <View style={[styles.footer, { paddingBottom: Math.max(bottom, spacing.md) }]}>{footer}</View> : null}
     </ScreenFrame>
   );

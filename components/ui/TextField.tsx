@@ -62,5 +62,5 @@ export function TextField({ label, error, hint, onFocus, onBlur, style, ...input
 const styles = StyleSheet.create({
   input: { paddingHorizontal: spacing.md },
   underline: { display: 'none' },
-  multiline: { minHeight: 88, maxHeight: 200 },
+  multiline: { minHeight: 72, maxHeight: 200 },
 });

@@ -45,8 +45,8 @@ export function Toast({ message, tone = 'neutral', action, onDismiss, bottomOffs
       style={styles.toast}
     >
       <Row accessible role="alert">
-        <Icon name={TONE_ICONS[tone]} size={20} color="onPrimary" />
-        <Text variant="label" color="onPrimary">
+        <Icon name={TONE_ICONS[tone]} size={20} color="onFill" />
+        <Text variant="label" color="onFill">
           {message}
         </Text>
       </Row>

@@ -19,4 +19,6 @@ export const useFieldStyles = createThemedStyles(({ colors, tones }) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
   },
+  // Keeps a value of several lines clear of the frame.
+  texts: { paddingVertical: 3 },
 }));

@@ -32,9 +32,10 @@ function createTheme(baseTheme: MD3Theme, palette: Palette) {
     onSurfaceDisabled: textMuted,
     outline: palette.controlTrack,
     outlineVariant: border,
-    inverseSurface: primary,
-    inverseOnSurface: onPrimary,
-    inversePrimary: onPrimary,
+    // The Snackbar's colours. With `primary`, a toast would look like the footer button below it.
+    inverseSurface: tones.neutral.fill,
+    inverseOnSurface: palette.onFill,
+    inversePrimary: palette.onFill,
     shadow,
     scrim: backdrop,
     backdrop,

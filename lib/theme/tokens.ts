@@ -30,7 +30,7 @@ export const AVATAR_COLORS = [
   '#be185d',
   '#4d7c0f',
   '#b45309',
-  '#7e22ce',
+  '#86198f',
   '#0369a1',
   '#78350f',
 ] as const;
