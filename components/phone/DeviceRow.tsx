@@ -24,7 +24,7 @@ export function DeviceRow({ device, onRemove }: DeviceRowProps) {
           </Text>
         </Column>
       }
-      trailing={<IconButton icon="trash-can-outline" label={`Remove ${name}`} variant="muted" onPress={onRemove} />}
+      trailing={<IconButton icon="trash-can-outline" label={`Remove ${name}`} color="critical" onPress={onRemove} />}
     />
   );
 }

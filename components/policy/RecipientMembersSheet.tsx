@@ -26,7 +26,11 @@ export function RecipientMembersSheet({ initialUserIds, onConfirm, onDismiss }: 
   }
 
   const label = userIds.length > 0 ? `Notify ${formatCount(userIds.length, 'member')}` : 'Choose at least one';
-  const placeholder = error ? <ErrorState message={error.message} onRetry={retry} /> : <SkeletonList />;
+  const placeholder = error ? (
+    <ErrorState title="Couldn't load the members" message={error.message} onRetry={retry} />
+  ) : (
+    <SkeletonList />
+  );
   return (
     <BottomSheet
       isVisible

@@ -32,7 +32,6 @@ export function PresetEditorFrame({ noun, isDirty, save, onSubmit, deletion, chi
         <Column gap="sm">
           <Button
             label={`Delete ${noun}`}
-            icon="trash-can-outline"
             variant="destructive"
             isDisabled={save.isSaving || deletion.disabledReason !== undefined}
             onPress={() => setIsConfirming(true)}

@@ -25,7 +25,7 @@ export function ReadinessCheckRow({ check: { status, title, message, fix }, onFi
           <Button
             label={fix.label}
             accessibilityLabel={`${fix.label}: ${title}`}
-            variant={status === 'blocked' ? 'critical' : 'secondary'}
+            variant={status === 'blocked' ? 'primary' : 'secondary'}
             onPress={() => onFix(fix)}
           />
         )}

@@ -29,11 +29,11 @@ export const SETTINGS_GROUPS: { title: string; links: SettingsLink[] }[] = [
       {
         route: 'Readiness',
         icon: 'shield-check-outline',
-        title: 'Alert readiness',
+        title: 'Phone readiness',
         subtitle: 'Check that this phone will ring',
       },
       { route: 'Sounds', icon: 'music-note-outline', title: 'Alert sounds', subtitle: 'One sound for each severity' },
-      { route: 'Devices', icon: 'cellphone', title: 'Devices', subtitle: 'The phones that get your alerts' },
+      { route: 'Devices', icon: 'cellphone', title: 'Your phones', subtitle: 'Where your alerts ring' },
     ],
   },
   {

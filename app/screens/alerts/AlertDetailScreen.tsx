@@ -11,7 +11,7 @@ export function AlertDetailScreen({ route, navigation }: ScreenProps<'AlertDetai
   if (alert) return <AlertDetail key={alert.id} alert={alert} />;
   return (
     <StackScreen>
-      {error && <ErrorState title="This alert didn't load" message={error.message} onRetry={retry} />}
+      {error && <ErrorState title="Couldn't load this alert" message={error.message} onRetry={retry} />}
       {!error && alert === undefined && <AlertDetailSkeleton />}
       {!error && alert === null && (
         <EmptyState

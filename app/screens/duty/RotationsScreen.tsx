@@ -19,7 +19,12 @@ export function RotationsScreen({ navigation }: ScreenProps<'Rotations'>) {
       }
     >
       <OfflineBanner />
-      {!rotations && (error ? <ErrorState message={error.message} onRetry={retry} /> : <SkeletonList rowCount={3} />)}
+      {!rotations &&
+        (error ? (
+          <ErrorState title="Couldn't load the rotations" message={error.message} onRetry={retry} />
+        ) : (
+          <SkeletonList rowCount={3} />
+        ))}
       {rotations?.length === 0 && (
         <EmptyState
           icon="calendar-sync"

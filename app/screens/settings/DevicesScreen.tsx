@@ -16,7 +16,11 @@ export function DevicesScreen() {
       <OfflineBanner />
     </>
   );
-  const placeholder = error ? <ErrorState message={error.message} onRetry={retry} /> : <SkeletonList rowCount={2} />;
+  const placeholder = error ? (
+    <ErrorState title="Couldn't load your phones" message={error.message} onRetry={retry} />
+  ) : (
+    <SkeletonList rowCount={2} />
+  );
   return (
     <StackScreen title="Your phones" banner={banners}>
       {devices ? <DeviceList devices={devices} /> : placeholder}

@@ -19,7 +19,11 @@ export function ReadinessScreen() {
     return (
       <StackScreen title={TITLE}>
         {isError ? (
-          <ErrorState message="Your phone's notification settings could not be read." onRetry={() => void refetch()} />
+          <ErrorState
+            title="Couldn't check this phone"
+            message="Your phone's notification settings could not be read."
+            onRetry={() => void refetch()}
+          />
         ) : (
           <SkeletonList rowCount={5} />
         )}

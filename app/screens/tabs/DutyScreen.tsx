@@ -21,7 +21,7 @@ export function DutyScreen() {
   return (
     <TabScreen title="Duty" subtitle={formatZoneName(team.timeZone)}>
       <DutyCard zone={zone} now={now} />
-      {error && <ErrorState message={getErrorMessage(error)} onRetry={retry} />}
+      {error && <ErrorState title="Couldn't load the schedule" message={getErrorMessage(error)} onRetry={retry} />}
       {!zone && !error && <SkeletonList rowCount={4} />}
       {zone && (
         <>

@@ -16,7 +16,7 @@ export function AlertActionBar({ view: { alert, canAcknowledge, canClose } }: { 
         {canAcknowledge && (
           <Button
             label="Acknowledge"
-            icon="check"
+            icon="check-bold"
             variant="critical"
             size="large"
             onPress={() => changeStatus('acknowledge', [alert.id])}

@@ -26,6 +26,7 @@ export function AlertDetail({ alert: storedAlert }: { alert: Alert }) {
 
   return (
     <StackScreen
+      scrolledTitle={alert.title}
       tone={alert.status === 'closed' ? 'neutral' : activeTone}
       actions={
         isOnServer && (

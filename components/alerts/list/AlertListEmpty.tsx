@@ -18,7 +18,8 @@ interface AlertListEmptyProps {
 
 export function AlertListEmpty({ list, filter, onFilterChange }: AlertListEmptyProps) {
   const showAll = () => onFilterChange(EMPTY_FILTER);
-  if (list.error) return <ErrorState title="Alerts didn't load" message={list.error.message} onRetry={list.retry} />;
+  if (list.error)
+    return <ErrorState title="Couldn't load the alerts" message={list.error.message} onRetry={list.retry} />;
   if (list.isLoading) {
     return (
       <View style={styles.skeleton}>
@@ -52,7 +53,7 @@ export function AlertListEmpty({ list, filter, onFilterChange }: AlertListEmptyP
       icon="bell-check-outline"
       tone="success"
       title="No alerts"
-      message="Your team's alerts appear here as they arrive. Tap + to raise one yourself."
+      message="Your team's alerts appear here. Tap + to raise one yourself."
     />
   );
 }

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { Button, Column, IconTile, Row, Text, Touchable } from '@/components/ui';
 import type { Alert } from '@/domain/alert';
 import { useAlertView } from '@/hooks/alerts/useAlertView';
+import { usePillPosition } from '@/hooks/alerts/usePillPosition';
 import { useRowAnnouncement } from '@/hooks/alerts/useRowAnnouncement';
 import { useStatusChange } from '@/hooks/alerts/useStatusChange';
-import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { createThemedStyles } from '@/lib/theme/themed-styles';
 import { radii, spacing } from '@/lib/theme/tokens';
 import { StatusPill } from '../StatusPill';
@@ -15,8 +15,6 @@ import { AlertRowCaption } from './AlertRowCaption';
 import { CriticalBanner } from './CriticalBanner';
 import { NewRowHighlight } from './NewRowHighlight';
 import { SwipeActions } from './SwipeActions';
-
-const MIN_TRAILING_PILL_WIDTH = 310;
 
 interface AlertRowProps {
   alert: Alert;
@@ -39,8 +37,9 @@ export const AlertRow = memo(function AlertRow({
   const view = useAlertView(storedAlert);
   const { alert, canAcknowledge, canClose } = view;
   const announcement = useRowAnnouncement(view);
-  const isNarrow = useIsNarrow(MIN_TRAILING_PILL_WIDTH);
   const isUrgent = alert.severity === 'critical' && alert.status === 'open';
+  const hasButton = isUrgent && canAcknowledge && !isSelecting;
+  const pillPosition = usePillPosition({ hasButton, isPending: Boolean(view.pendingAction) });
 
   const acknowledgeAlert = () => changeStatus('acknowledge', [alert.id]);
   const requestClose = () => onRequestClose(alert.id);
@@ -84,23 +83,23 @@ export const AlertRow = memo(function AlertRow({
               {alert.title}
             </Text>
             <AlertRowCaption view={view} hasBanner={isUrgent} />
-            {isNarrow && (
+            {pillPosition === 'below' && (
               <Row>
                 <StatusPill view={view} isCompact />
               </Row>
             )}
           </Column>
-          {!isNarrow && (
+          {pillPosition === 'trailing' && (
             <View style={styles.status}>
               <StatusPill view={view} isCompact />
             </View>
           )}
         </Touchable>
-        {isUrgent && canAcknowledge && !isSelecting && (
+        {hasButton && (
           <Button
             label="Acknowledge"
             accessibilityLabel={`Acknowledge ${alert.title}`}
-            icon="check"
+            icon="check-bold"
             variant="critical"
             onPress={acknowledgeAlert}
             style={styles.acknowledge}

@@ -1,10 +1,12 @@
 import { Row, StatTile } from '@/components/ui';
 import { useOpenAlerts } from '@/hooks/alerts/useOpenAlerts';
 import { useResponseTimeToday } from '@/hooks/alerts/useResponseTimeToday';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { type AlertFilter, OPEN_CRITICAL_FILTER, OPEN_FILTER } from '@/lib/alerts/alert-filter';
 import { formatDuration } from '@/lib/format/duration';
 
 const NO_VALUE = '–';
+const MIN_FULL_LABEL_WIDTH = 375;
 
 function formatOpenCount({ alerts, isTruncated }: ReturnType<typeof useOpenAlerts>): string {
   return alerts ? `${alerts.length}${isTruncated ? '+' : ''}` : NO_VALUE;
@@ -14,6 +16,7 @@ export function AlertStats({ onFilterChange }: { onFilterChange: (filter: AlertF
   const critical = useOpenAlerts('critical');
   const open = useOpenAlerts();
   const responseMs = useResponseTimeToday();
+  const isNarrow = useIsNarrow(MIN_FULL_LABEL_WIDTH);
   return (
     <Row align="stretch" isWrapping>
       <StatTile
@@ -29,7 +32,7 @@ export function AlertStats({ onFilterChange }: { onFilterChange: (filter: AlertF
         onPress={() => onFilterChange(OPEN_FILTER)}
       />
       <StatTile
-        label="Response today"
+        label={isNarrow ? 'Response' : 'Response today'}
         value={responseMs === null ? NO_VALUE : formatDuration(responseMs)}
         tone={responseMs === null ? 'neutral' : 'success'}
       />

@@ -38,7 +38,7 @@ export function SelectionBar({
         {acknowledgeableIds.length > 0 && (
           <Button
             label={`Acknowledge ${acknowledgeableIds.length}`}
-            icon="check"
+            icon="check-bold"
             variant="critical"
             size="large"
             onPress={acknowledgeSelection}

@@ -33,7 +33,7 @@ export function SwipeActions({ onAcknowledge, onClose, children }: SwipeActionsP
       rightThreshold={TRIGGER_DISTANCE}
       overshootLeft={false}
       overshootRight={false}
-      renderLeftActions={onAcknowledge && (() => <SwipeLabel icon="check" label="Acknowledge" tone="success" />)}
+      renderLeftActions={onAcknowledge && (() => <SwipeLabel icon="check-bold" label="Acknowledge" tone="success" />)}
       renderRightActions={onClose && (() => <SwipeLabel icon="archive-check" label="Close" tone="neutral" />)}
       onSwipeableWillOpen={runAction}
       containerStyle={styles.container}

@@ -48,7 +48,11 @@ export function ScheduleFormLoader<Subject>({
         />
       );
     }
-    return error ? <ErrorState message={getErrorMessage(error)} onRetry={retry} /> : <SkeletonList rowCount={3} />;
+    return error ? (
+      <ErrorState title="Couldn't load the schedule" message={getErrorMessage(error)} onRetry={retry} />
+    ) : (
+      <SkeletonList rowCount={3} />
+    );
   }
 
   return (

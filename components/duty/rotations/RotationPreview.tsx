@@ -15,7 +15,8 @@ export function RotationPreview({ zone }: { zone: Zone }) {
   const { isValid, shifts, error, retry } = useRotationPreview(fields);
 
   function renderContent() {
-    if (isValid && error) return <ErrorState message={getErrorMessage(error)} onRetry={retry} />;
+    if (isValid && error)
+      return <ErrorState title="Couldn't load the preview" message={getErrorMessage(error)} onRetry={retry} />;
     if (isValid && !shifts) return <SkeletonList rowCount={2} />;
     return (
       <ListGroup hasDividers={false}>

@@ -36,7 +36,8 @@ export function DayShifts({ zone, week, now }: { zone: Zone; week: ScheduleWeek;
     ];
   }
 
-  if (!shifts && week.error) return <ErrorState message={week.error.message} onRetry={week.retry} />;
+  if (!shifts && week.error)
+    return <ErrorState title="Couldn't load this week" message={week.error.message} onRetry={week.retry} />;
   if (!shifts) {
     return (
       <Column gap="md" aria-label="Loading" style={styles.skeleton}>

@@ -14,7 +14,7 @@ export function RosterSection({ zone, now }: { zone: Zone; now: Date }) {
 
   return (
     <Section title="On duty now">
-      {error && <ErrorState message={error.message} onRetry={retry} />}
+      {error && <ErrorState title="Couldn't load who is on duty" message={error.message} onRetry={retry} />}
       {!error && isLoading && <SkeletonList rowCount={1} />}
       {!error && !isLoading && (
         <ListGroup hasDividers={false}>

@@ -52,7 +52,7 @@ export function SwapRequestCard({ request, zone }: { request: SwapRequest; zone:
       {!isOwn && (
         <Button
           label={`Cover ${name}`}
-          icon="check"
+          icon="check-bold"
           isLoading={accept.isPending}
           onPress={() => accept.mutate({ params })}
         />

@@ -7,6 +7,7 @@ import { formatCalendarDate } from '@/domain/zone-format';
 import type { ScheduleWeek } from '@/hooks/duty/useScheduleWeek';
 import { useMembers } from '@/hooks/session/useMembers';
 import { WEEKDAY_NAMES } from '@/lib/duty/schedule-text';
+import { mixColors } from '@/lib/theme/mix-colors';
 import { useAppTheme } from '@/lib/theme/theme';
 import { createThemedStyles } from '@/lib/theme/themed-styles';
 import { radii, spacing } from '@/lib/theme/tokens';
@@ -36,9 +37,12 @@ function DayCell({ zone, week, date }: WeekStripProps & { date: string }) {
   const isSelected = date === week.selectedDate;
   const hasGap = week.gaps.some((gap) => isOverlapping(gap, day));
   const primaryShifts = week.shifts?.filter(({ tier }) => tier === 'primary') ?? [];
+  // The selected cell inverts the surface, so its segments are mixed with its text colour to keep their contrast.
+  const getShiftColor = (userId: string) => mixColors(colors.onPrimary, getMemberColor(userId), isSelected ? 0.35 : 0);
+  const gapColor = isSelected ? mixColors(colors.onPrimary, colors.primary, 0.2) : colors.border;
   const segments = [
-    ...primaryShifts.map((shift) => ({ ...shift, color: getMemberColor(shift.userId) })),
-    ...week.gaps.map((gap) => ({ ...gap, color: colors.border })),
+    ...primaryShifts.map((shift) => ({ ...shift, color: getShiftColor(shift.userId) })),
+    ...week.gaps.map((gap) => ({ ...gap, color: gapColor })),
   ].flatMap(({ color, ...period }) => {
     const part = intersectPeriods(period, day);
     return part ? { ...part, color } : [];
