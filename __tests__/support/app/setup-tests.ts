@@ -7,6 +7,11 @@ for (const [name, value] of Object.entries({ ...nodeGlobals, fetch: fetchOnDevic
   Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
 }
 
+// React reads the time for each unit of work, and the preset's `jest.fn` would record every call.
+performance.now = Date.now;
+// React's development build captures a stack for each element, and Jest's default depth is 100.
+Error.stackTraceLimit = 12;
+
 // The emulators answer in real time, and share the processor with other test files.
 configure({ asyncUtilTimeout: 15_000 });
 
