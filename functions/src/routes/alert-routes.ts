@@ -99,7 +99,7 @@ export const alertRoutes = [
   implementRoute(setAlertLocationEndpoint, async ({ transaction, caller, params, body }) => {
     const alert = await getTeamAlert(transaction, caller.teamId, params.alertId);
     if (alert.createdBy !== caller.id) {
-      throw new ApiError(403, 'not_creator', 'Only the member who raised this alert can set its location');
+      throw new ApiError(403, 'creator_required', 'Only the member who raised this alert can set its location');
     }
     return toAlertResource(updateAlert(transaction, alert, body));
   }),
