@@ -17,7 +17,7 @@ export function SessionPending({ error, onRetry }: { error: Error | null; onRetr
   if (error) {
     return (
       <PlainScreen>
-        <ErrorState title="Your team didn't load" message={error.message} onRetry={onRetry} />
+        <ErrorState title="Couldn't load your team" message={error.message} onRetry={onRetry} />
         <Button label="Sign out" variant="secondary" onPress={requestSignOut} />
       </PlainScreen>
     );

@@ -20,7 +20,7 @@ export function AnnotationList({ alert }: { alert: Alert }) {
       <Banner
         tone="critical"
         icon="alert-circle"
-        title="Notes didn't load"
+        title="Couldn't load the notes"
         action={{ label: 'Retry', onPress: retry }}
       />
     );

@@ -41,7 +41,7 @@ export function AuditTrail({ alert }: { alert: Alert }) {
         <Banner
           tone="neutral"
           icon="history"
-          title="Activity didn't load"
+          title="Couldn't load the activity"
           message={error.message}
           action={{ label: 'Retry', onPress: retry }}
         />
