@@ -11,10 +11,13 @@ const ESM_ONLY_PACKAGES = [
   'uuid',
 ];
 
-function selectTests(displayName, directories) {
+/** The acceptance checks, and the files that cover code which differs by platform. The rest run on iOS only, for time. */
+const ANDROID_TESTS = ['acceptance/*', 'components/{alert-list,expo-push-service,phone,settings}'];
+
+function selectTests(displayName, patterns) {
   return {
     displayName,
-    testMatch: directories.map((directory) => `<rootDir>/__tests__/${directory}/**/*.test.ts?(x)`),
+    testMatch: patterns.map((pattern) => `<rootDir>/__tests__/${pattern}.test.ts?(x)`),
     modulePathIgnorePatterns: ['<rootDir>/(functions/dist|dist|\\.cache|\\.dev-data)/'],
   };
 }
@@ -25,7 +28,10 @@ function createNodeProject(displayName, directories) {
     transform: { '\\.(tsx?|m?js)$': '<rootDir>/__tests__/support/esbuild-transformer.js' },
     transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY_PACKAGES.join('|')})/)`],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
-    ...selectTests(displayName, directories),
+    ...selectTests(
+      displayName,
+      directories.map((directory) => `${directory}/**/*`),
+    ),
   };
 }
 
@@ -40,9 +46,7 @@ module.exports = {
     createNodeProject('browser', ['browser']),
     createNodeProject('interop', ['interop']),
     createNodeProject('production', ['production']),
-    ...['ios', 'android'].map((platform) => ({
-      ...createAppProject(platform),
-      ...selectTests(platform, ['components', 'acceptance']),
-    })),
+    { ...createAppProject('ios'), ...selectTests('ios', ['components/*', 'acceptance/*']) },
+    { ...createAppProject('android'), ...selectTests('android', ANDROID_TESTS) },
   ],
 };

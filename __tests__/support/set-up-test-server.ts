@@ -1,10 +1,12 @@
 import type { RecordedSend } from '@/dev/server/recording-senders';
+import { listMissingIndexes } from './index-usage';
 import { deleteDocuments } from './test-project';
 import { TestServer } from './test-server';
 
 /**
  * Runs a `TestServer` for this test file, with an empty database and the default context in each test. A test fails
- * if it ends with a send or a logged error that it has not taken.
+ * if it ends with a send or a logged error that it has not taken, and the file fails if one of its queries needs an
+ * index that firestore.indexes.json lacks.
  */
 export function setUpTestServer(options?: ConstructorParameters<typeof TestServer>[0]): TestServer {
   const server = new TestServer(options);
@@ -12,7 +14,10 @@ export function setUpTestServer(options?: ConstructorParameters<typeof TestServe
   const defaultContext = { ...server.context };
 
   beforeAll(() => server.start());
-  afterAll(() => server.stop());
+  afterAll(async () => {
+    await server.stop();
+    expect(await listMissingIndexes(server.projectId)).toEqual([]);
+  });
 
   afterEach(async () => {
     const unexpected = { sends: server.takeSends(), errorLogs: server.takeErrorLogs() };

@@ -24,12 +24,13 @@ import type { SendResult } from '@/functions/src/adapters/senders';
 import type { ServerContext } from '@/functions/src/context';
 import { createDatabase } from '@/functions/src/db/database';
 import { createHttpApp } from '@/functions/src/http/create-http-app';
+import type { Route } from '@/functions/src/http/route';
 import { generateId } from '@/functions/src/identifiers';
 import { apiRoutes, mailFunctionRoutes } from '@/functions/src/routes/all-routes';
 import { runTask } from '@/functions/src/tasks/run-task';
 import { tasksCollection } from '@/functions/src/tasks/task';
 import { TestClock } from './test-clock';
-import { deleteDocuments, uploadRules } from './test-project';
+import { deleteDocuments, signInWithEmulator, uploadRules } from './test-project';
 
 /** An API key or an ID token. Null sends no Authorization header. */
 export type Credential = { apiKey: string } | { idToken: string } | null;
@@ -78,6 +79,7 @@ export class TestServer {
     `${this.projectId}-auth`,
   );
   private readonly httpServer = createServer();
+  private readonly runningHandlers = new Set<Promise<void>>();
 
   constructor({ isClockRunning = false } = {}) {
     this.clock = new TestClock(isClockRunning);
@@ -116,7 +118,8 @@ export class TestServer {
   }
 
   async start(): Promise<this> {
-    this.httpServer.on('request', createHttpApp(this.context, [...apiRoutes, ...mailFunctionRoutes]));
+    const routes = [...apiRoutes, ...mailFunctionRoutes].map((route) => this.trackHandler(route));
+    this.httpServer.on('request', createHttpApp(this.context, routes));
     await Promise.all([once(this.httpServer.listen(0, '127.0.0.1'), 'listening'), uploadRules(this.projectId)]);
     this.context.config.apiUrl = `http://127.0.0.1:${(this.httpServer.address() as AddressInfo).port}/v1`;
     return this;
@@ -125,10 +128,23 @@ export class TestServer {
   async stop(): Promise<void> {
     this.httpServer.close();
     this.httpServer.closeAllConnections();
+    await Promise.allSettled(this.runningHandlers);
     await rm(this.mediaDirectory, { recursive: true, force: true });
     await this.context.db.firestore.terminate();
     await Promise.all([deleteApp(this.firestoreApp), deleteApp(this.authApp)]);
     await deleteDocuments(this.projectId);
+  }
+
+  /** A handler outlives its connection, and must finish before the database client is terminated. */
+  private trackHandler(route: Route): Route {
+    return {
+      ...route,
+      handle: (...input) => {
+        const handler = route.handle(...input).finally(() => this.runningHandlers.delete(handler));
+        this.runningHandlers.add(handler);
+        return handler;
+      },
+    };
   }
 
   createTeam(options?: SampleTeamOptions): Promise<SampleTeam> {
@@ -137,13 +153,7 @@ export class TestServer {
 
   /** Resolves with an ID token for the member, as the app holds after a sign-in. */
   async signIn({ userId }: { userId: string }): Promise<{ idToken: string }> {
-    const authUrl = `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}/identitytoolkit.googleapis.com/v1`;
-    const response = await fetch(`${authUrl}/accounts:signInWithCustomToken?key=test`, {
-      method: 'POST',
-      headers: { 'Content-Type': 'application/json' },
-      body: JSON.stringify({ token: await this.context.auth.createCustomToken(userId), returnSecureToken: true }),
-    });
-    return (await response.json()) as { idToken: string };
+    return { idToken: await signInWithEmulator(this.context.auth, userId) };
   }
 
   /** Resolves with any status. `body` is unchecked, so that a test can send invalid input. */

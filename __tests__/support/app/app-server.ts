@@ -71,5 +71,7 @@ afterEach(async () => {
 });
 
 afterAll(async () => {
+  const missingIndexes = await bindCommand('listMissingIndexes')();
   await bindCommand('stop')().finally(() => child.kill());
+  expect(missingIndexes).toEqual([]);
 });

@@ -1,3 +1,4 @@
+import { listMissingIndexes } from '@/__tests__/support/index-usage';
 // The test server of one screen test file. It has its own process, because it cannot load under the React Native preset.
 import { Timestamp } from 'firebase-admin/firestore';
 import { TestServer } from '@/__tests__/support/test-server';
@@ -27,6 +28,7 @@ const commands = {
   getSends: (teamId: string) => server.sends.filter((send) => send.teamId === teamId),
   getPushes: (pushToken: string) =>
     server.sends.flatMap((send) => (send.channel === 'push' && send.to === pushToken ? [send.payload] : [])),
+  listMissingIndexes: () => listMissingIndexes(server.projectId),
   takeErrorLogs: () => server.takeErrorLogs(),
 
   getNowMs: () => server.clock.now().getTime(),
