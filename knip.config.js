@@ -31,5 +31,4 @@ module.exports = {
     'smtp-relay': {},
   },
   ignoreBinaries: ['prometheus-alertmanager'],
-  ignoreExportsUsedInFile: true,
 };

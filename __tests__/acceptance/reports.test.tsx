@@ -168,7 +168,7 @@ describe('a manager', () => {
         {
           name: 'duty-hours-2027-03-01-to-2027-03-22.csv',
           mime: 'text/csv',
-          content: expect.stringMatching(/^\uFEFFMember,.*\r\nBen Okafor,.*,120,0,120\r\n$/),
+          content: expect.stringMatching(/^\uFEFFMember,.*\r\nBen Okafor,.*,120,0,120,\w+\r\n$/),
         },
       ]),
     );

@@ -101,7 +101,7 @@ export const regenerateSourceTokenEndpoint = defineEndpoint({
 export const testSourceEndpoint = defineEndpoint({
   method: 'POST',
   path: '/sources/{sourceId}/test-alert',
-  summary: "Raise an alert with a source's defaults, which notifies and escalates as any other",
+  summary: "Raise an alert with a source's defaults, which notifies and escalates like any other",
   access: 'manager',
   status: 201,
   response: getAlertEndpoint.response,

@@ -1,6 +1,6 @@
-import { listMissingIndexes } from '@/__tests__/support/index-usage';
 // The test server of one screen test file. It has its own process, because it cannot load under the React Native preset.
 import { Timestamp } from 'firebase-admin/firestore';
+import { listMissingIndexes } from '@/__tests__/support/index-usage';
 import { TestServer } from '@/__tests__/support/test-server';
 import type { SampleTeamOptions } from '@/dev/server/create-sample-team';
 

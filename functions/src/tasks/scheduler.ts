@@ -9,7 +9,7 @@ import { recordSchedulerRun } from './scheduler-status';
 import { type Task, tasksCollection } from './task';
 
 /** Longer than the minute between two runs, so that one run is always listening. */
-export const SCHEDULER_WINDOW_MS = 75 * SECOND_MS;
+const SCHEDULER_WINDOW_MS = 75 * SECOND_MS;
 /** Limits reads and commits only, so that tasks which wait for a slow gateway cannot delay the others. */
 const MAX_CONCURRENT_TASK_COUNT = 64;
 /** Enough to keep every slot busy. The listener receives later tasks as earlier ones are deleted. */
