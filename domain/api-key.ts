@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dateTimeSchema } from './primitives';
+import { createNameSchema, dateTimeSchema } from './primitives';
 
 export const MAX_API_KEY_COUNT = 20;
 const MAX_API_KEY_NAME_LENGTH = 60;
@@ -16,9 +16,5 @@ export const apiKeySchema = z.object({
 export type ApiKey = z.infer<typeof apiKeySchema>;
 
 export const newApiKeySchema = z.object({
-  name: z
-    .string('Enter a name')
-    .trim()
-    .min(1, 'Enter a name')
-    .max(MAX_API_KEY_NAME_LENGTH, `Use at most ${MAX_API_KEY_NAME_LENGTH} characters`),
+  name: createNameSchema(MAX_API_KEY_NAME_LENGTH),
 });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { audienceSchema, DEFAULT_CATEGORY } from './alert';
 import { categoryNameSchema } from './alert-presets';
-import { dateTimeSchema, SECOND_MS } from './primitives';
+import { createNameSchema, dateTimeSchema, SECOND_MS } from './primitives';
 import { severitySchema } from './severity';
 
 /** A source's documents are written at most once per interval, however fast its events arrive. */
@@ -44,11 +44,7 @@ export type Source = z.infer<typeof sourceSchema>;
 export const sourceErrorSchema = z.object({ code: z.string(), message: z.string(), at: dateTimeSchema });
 
 export const sourceSettingsSchema = z.object({
-  name: z
-    .string('Enter a name')
-    .trim()
-    .min(1, 'Enter a name')
-    .max(MAX_SOURCE_NAME_LENGTH, `Use at most ${MAX_SOURCE_NAME_LENGTH} characters`),
+  name: createNameSchema(MAX_SOURCE_NAME_LENGTH),
   defaultSeverity: severitySchema,
   defaultCategory: categoryNameSchema,
   defaultAudience: audienceSchema,

@@ -25,7 +25,7 @@ export function MessageList({ conversation, emptyMessage, listRef }: MessageList
   const nowMs = useNow(MINUTE_MS).getTime();
 
   function renderPlaceholder() {
-    if (error) return <ErrorState message={error.message} onRetry={retry} />;
+    if (error) return <ErrorState title="Couldn't load the messages" message={error.message} onRetry={retry} />;
     if (isLoading) return <SkeletonList rowCount={4} />;
     return <EmptyState icon="chat-outline" title="No messages yet" message={emptyMessage} />;
   }

@@ -32,7 +32,14 @@ export function TimeZoneSheet({ value, onSelect, onDismiss }: TimeZoneSheetProps
   const matches = data && searchTimeZones(data.items, search, [value, phoneZone]);
 
   function renderResults() {
-    if (!matches && error) return <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />;
+    if (!matches && error)
+      return (
+        <ErrorState
+          title="Couldn't load the time zones"
+          message={getErrorMessage(error)}
+          onRetry={() => void refetch()}
+        />
+      );
     if (!matches) return <SkeletonList rowCount={4} />;
     if (matches.length === 0) {
       return <EmptyState icon="earth-off" title="No time zone matches" message="Try the nearest large city." />;

@@ -27,7 +27,12 @@ export function UpcomingShifts({ userId }: { userId: string }) {
       action={shifts.length > COLLAPSED_SHIFT_COUNT ? toggle : undefined}
       footer={`Next ${UPCOMING_WEEK_COUNT} weeks, in ${formatZoneName(team.timeZone)}`}
     >
-      {!schedule && (error ? <ErrorState message={error.message} onRetry={retry} /> : <SkeletonList rowCount={2} />)}
+      {!schedule &&
+        (error ? (
+          <ErrorState title="Couldn't load the shifts" message={error.message} onRetry={retry} />
+        ) : (
+          <SkeletonList rowCount={2} />
+        ))}
       {schedule && (
         <ListGroup>
           {shifts.length === 0 && <ListRow icon="calendar-blank-outline" title="No shift planned" />}

@@ -1,12 +1,12 @@
 import { EmptyState } from './EmptyState';
 
 interface ErrorStateProps {
-  title?: string;
+  title: string;
   message: string;
   onRetry: () => void;
 }
 
-export function ErrorState({ title = 'Something went wrong', message, onRetry }: ErrorStateProps) {
+export function ErrorState({ title, message, onRetry }: ErrorStateProps) {
   return (
     <EmptyState
       icon="alert-circle-outline"

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { defineEndpoint } from './endpoint';
 
-const feedAddress = { path: '/me/calendar-feed', access: 'member', requiresSignIn: true } as const;
+const feedEndpoint = { path: '/me/calendar-feed', access: 'member', requiresSignIn: true } as const;
 
 export const getCalendarFeedEndpoint = defineEndpoint({
-  ...feedAddress,
+  ...feedEndpoint,
   method: 'GET',
   summary: "Get the URL of the caller's calendar feed, or null if it is off",
   status: 200,
@@ -12,7 +12,7 @@ export const getCalendarFeedEndpoint = defineEndpoint({
 });
 
 export const createCalendarFeedEndpoint = defineEndpoint({
-  ...feedAddress,
+  ...feedEndpoint,
   method: 'POST',
   summary: "Give the caller's calendar feed a new URL, which revokes the previous one",
   returnsSecret: true,
@@ -21,7 +21,7 @@ export const createCalendarFeedEndpoint = defineEndpoint({
 });
 
 export const revokeCalendarFeedEndpoint = defineEndpoint({
-  ...feedAddress,
+  ...feedEndpoint,
   method: 'DELETE',
   summary: "Revoke the caller's calendar feed",
   status: 204,

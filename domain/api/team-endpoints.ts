@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { memberSchema, roleSchema } from '../member';
-import { emailSchema } from '../primitives';
+import { createNameSchema, emailSchema } from '../primitives';
 import { displayNameSchema } from '../profile';
 import { teamSchema } from '../team';
 import { defineEndpoint } from './endpoint';
@@ -15,11 +15,7 @@ export const newMemberSchema = z.object({
 });
 
 export const teamSettingsSchema = z.object({
-  name: z
-    .string('Enter a name')
-    .trim()
-    .min(1, 'Enter a name')
-    .max(MAX_TEAM_NAME_LENGTH, `Use at most ${MAX_TEAM_NAME_LENGTH} characters`),
+  name: createNameSchema(MAX_TEAM_NAME_LENGTH),
   /** Only the server has the time zone database that decides whether the name exists. */
   timeZone: z.string('Choose a time zone'),
 });

@@ -15,7 +15,7 @@ export function ChatScreen() {
   const unreadCount = useChatBadgeCount();
 
   function renderPlaceholder() {
-    if (error) return <ErrorState message={error.message} onRetry={retry} />;
+    if (error) return <ErrorState title="Couldn't load the chats" message={error.message} onRetry={retry} />;
     if (!threads) return <SkeletonList rowCount={3} />;
     return (
       <EmptyState

@@ -29,7 +29,7 @@ export function TeamScreen() {
         )
       }
     >
-      {error && <ErrorState message={error.message} onRetry={retry} />}
+      {error && <ErrorState title="Couldn't load the team" message={error.message} onRetry={retry} />}
       {!error && isLoading && <SkeletonList />}
       {isReady && <MemberList members={members} onDutyUserIds={onDutyUserIds} />}
     </TabScreen>

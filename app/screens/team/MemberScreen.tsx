@@ -60,7 +60,7 @@ export function MemberScreen({ navigation, route }: ScreenProps<'Member'>) {
 
   function renderContent() {
     if (member?.isActive) return <MemberDetails member={member} />;
-    if (error) return <ErrorState message={error.message} onRetry={retry} />;
+    if (error) return <ErrorState title="Couldn't load this member" message={error.message} onRetry={retry} />;
     if (isLoading) return <SkeletonList />;
     return (
       <EmptyState

@@ -1,11 +1,11 @@
 import type { MemberHours } from '@/domain/api/report-endpoints';
-import { membersCollection } from '@/domain/collections';
 import type { DutySession } from '@/domain/duty-session';
 import { calculateDailyHours, type DayHours, sumMinutes, sumMinutesByUnit } from '@/domain/hours';
 import type { Member } from '@/domain/member';
 import { type Shift, truncateShift } from '@/domain/shift';
 import type { Reader } from '../../db/database';
-import { ApiError, createNotFoundError } from '../../http/api-error';
+import { ApiError } from '../../http/api-error';
+import { getTeamMember } from '../teams/manage-members';
 import { getSessionPeriods, listMemberSessions } from './member-sessions';
 import { listMemberShifts } from './member-shifts';
 import type { ReportScope } from './report-scope';
@@ -16,9 +16,7 @@ export async function getReportedMember(reader: Reader, caller: Member, userId: 
   if (caller.role !== 'manager') {
     throw new ApiError(403, 'manager_required', "Only a manager can see another member's hours");
   }
-  const member = await reader.get(membersCollection, userId);
-  if (member?.teamId !== caller.teamId) throw createNotFoundError('member');
-  return member;
+  return getTeamMember(reader, caller.teamId, userId);
 }
 
 /** Sessions and shifts both count up to `now`, so that the three totals are comparable. */

@@ -6,7 +6,7 @@ import type { Source } from '@/domain/source';
 import type { Transaction } from '../../db/transaction';
 import { ingestEvent } from '../alerts/ingest-events';
 
-/** Takes the path of the source's own events, but is no sign of life: the heartbeat and `lastEventAt` are unchanged. */
+/** Takes the path of the source's own events, and leaves the heartbeat and `lastEventAt` unchanged. */
 export async function raiseTestAlert(transaction: Transaction, source: Source, sender: Member): Promise<Alert> {
   const event: TriggerEvent = {
     action: 'trigger',

@@ -21,7 +21,7 @@ interface RemovalReport {
   member: Member;
   isAccountDeletion: boolean;
   gaps: Period[];
-  heldAlerts: Alert[];
+  ownedAlerts: Alert[];
   /** The numbers of the policy levels that named only `member`. */
   vacatedLevels: number[];
 }
@@ -34,13 +34,13 @@ interface Consequence {
 }
 
 /** Most urgent first. */
-function listConsequences({ team, member, gaps, heldAlerts, vacatedLevels }: RemovalReport, now: Date): Consequence[] {
+function listConsequences({ team, member, gaps, ownedAlerts, vacatedLevels }: RemovalReport, now: Date): Consequence[] {
   const zone = getZone(team.timeZone, now);
   return [
     {
-      summary: `${formatCount(heldAlerts.length, 'alert')} to reassign`,
+      summary: `${formatCount(ownedAlerts.length, 'alert')} to reassign`,
       heading: 'These alerts need a new owner:',
-      items: heldAlerts.map(({ title }) => title),
+      items: ownedAlerts.map(({ title }) => title),
       link: links.alerts,
     },
     {
@@ -70,7 +70,7 @@ function formatSection({ heading, items }: Consequence): string {
   return [heading, ...lines, ...(omittedCount > 0 ? [`- and ${omittedCount} more`] : [])].join('\n');
 }
 
-/** Pushes a summary to the remaining managers and mails the details. A removal that leaves nothing open is not news. */
+/** Pushes a summary to the remaining managers and mails the details. It sends nothing if the removal left nothing open. */
 export async function scheduleRemovalNotice(transaction: Transaction, report: RemovalReport): Promise<void> {
   const { team, member, isAccountDeletion } = report;
   const consequences = listConsequences(report, transaction.now);

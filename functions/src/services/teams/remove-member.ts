@@ -50,7 +50,7 @@ function removeFromPolicy(transaction: Transaction, { id, escalationPolicy }: Te
 }
 
 /** The alerts that are not closed and for which `member` is responsible. */
-async function listHeldAlerts(transaction: Transaction, member: Member): Promise<Alert[]> {
+async function listOwnedAlerts(transaction: Transaction, member: Member): Promise<Alert[]> {
   const listAlertsBy = (field: 'assigneeId' | 'ackBy') =>
     transaction.query(getAlertsCollection(member.teamId), (query) =>
       query.where(field, '==', member.id).where('status', 'in', ['open', 'acknowledged']),
@@ -75,12 +75,12 @@ export async function removeMember(
   if (!member.isActive) return;
   await assertManagerRemains(transaction, member);
 
-  const [gaps, heldAlerts] = await Promise.all([
+  const [gaps, ownedAlerts] = await Promise.all([
     removeMemberFromSchedule(transaction, team, userId),
-    listHeldAlerts(transaction, member),
+    listOwnedAlerts(transaction, member),
     revokeAccess(transaction, member),
   ]);
   const vacatedLevels = removeFromPolicy(transaction, team, userId);
-  await scheduleRemovalNotice(transaction, { team, member, isAccountDeletion, gaps, heldAlerts, vacatedLevels });
+  await scheduleRemovalNotice(transaction, { team, member, isAccountDeletion, gaps, ownedAlerts, vacatedLevels });
   if (isAccountDeletion) await eraseProfile(transaction, member);
 }
