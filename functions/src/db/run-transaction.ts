@@ -1,24 +1,15 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { type DocumentReference, GrpcStatus } from 'firebase-admin/firestore';
+import type { DocumentReference } from 'firebase-admin/firestore';
 import type { ServerContext } from '../context';
 import { describeError } from '../describe-error';
 import type { Database } from './database';
+import { isConflict } from './firestore-errors';
 import { type AfterCommitEffect, Transaction } from './transaction';
 
 /** Later attempts lock their documents, so that a flood of repeated events cannot starve an acknowledgement. */
 const MAX_OPTIMISTIC_ATTEMPT_COUNT = 10;
 const MAX_ATTEMPT_COUNT = 20;
 const BACKOFF_STEP_MS = 10;
-const CONFLICT_CODES: unknown[] = [
-  GrpcStatus.ALREADY_EXISTS,
-  GrpcStatus.FAILED_PRECONDITION,
-  GrpcStatus.NOT_FOUND,
-  GrpcStatus.ABORTED,
-];
-
-function isConflict(error: unknown): boolean {
-  return typeof error === 'object' && error !== null && 'code' in error && CONFLICT_CODES.includes(error.code);
-}
 
 type Callback<Result> = (transaction: Transaction) => Result | Promise<Result>;
 

@@ -2,6 +2,7 @@ import type { DocumentReference, DocumentSnapshot, FieldValue, Firestore, Timest
 import type { Collection } from '@/domain/collections';
 import type { ServerContext } from '../context';
 import { type Database, type QueryBuilder, Reader, type StoredDocument, type Writer } from './database';
+import { isOutcomeUnknown } from './firestore-errors';
 
 export type AfterCommitEffect = (context: ServerContext) => Promise<unknown>;
 
@@ -95,7 +96,19 @@ export class Transaction extends Reader {
     if (this.writes.size === 0) return;
     const batch = this.firestore.batch();
     this.addWritesTo(batch);
-    await this.db.commit(batch);
+    try {
+      await this.db.commit(batch);
+    } catch (error) {
+      // Reporting an applied commit as failed would delay its notifications, and the sender's retry would duplicate it.
+      if (!isOutcomeUnknown(error) || !(await this.hasCreatedDocuments())) throw error;
+    }
+  }
+
+  /** A commit is atomic, so the documents that it creates show whether it was applied. False if it creates none. */
+  private async hasCreatedDocuments(): Promise<boolean> {
+    const creations = [...this.writes.values()].filter(({ kind }) => kind === 'create');
+    const snapshots = await this.db.getSnapshots(creations.map(({ reference }) => reference));
+    return snapshots.length > 0 && snapshots.every(({ exists }) => exists);
   }
 
   getWrittenReferences(): DocumentReference[] {
