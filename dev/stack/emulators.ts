@@ -1,8 +1,10 @@
 import path from 'node:path';
 import { createInterface } from 'node:readline';
+import { z } from 'zod';
 import { DEV_PROJECT_ID, type DevEnvironment } from '@/dev/server/create-dev-context';
 import type { Lifecycle } from './lifecycle';
-import { startProcessGroup } from './process-group';
+import { LOOPBACK_ADDRESS } from './ports';
+import { signalProcessGroup, startProcessGroup } from './process-group';
 import type { StackSettings } from './stack-settings';
 import { StartupError } from './startup-error';
 
@@ -15,6 +17,12 @@ const NOTEWORTHY_LINE = /^(>|[⚠⬢] +(auth|firestore|functions)|Error)/;
 
 function getPersistenceArguments({ dataDirectory }: StackSettings): string[] {
   return dataDirectory ? ['--import', path.join(dataDirectory, 'emulators'), '--export-on-exit'] : [];
+}
+
+/** The CLI starts Firestore in a process group of its own, which would outlive a CLI that crashes or is killed. */
+async function getFirestorePid({ ports }: StackSettings): Promise<number> {
+  const response = await fetch(`http://${LOOPBACK_ADDRESS}:${ports.hub}/emulators`);
+  return z.object({ firestore: z.object({ pid: z.int().positive() }) }).parse(await response.json()).firestore.pid;
 }
 
 /** Starts the Auth, Firestore and Functions emulators on `projectDirectory`, and resolves once they are ready. */
@@ -40,6 +48,8 @@ export async function startEmulators(
       npm_config_offline: 'true',
     },
   });
+  let firestorePid: number | undefined;
+  lifecycle.defer(() => signalProcessGroup(firestorePid, 'SIGKILL'));
   lifecycle.supervise('The Firebase CLI', emulators);
 
   const startupLines: string[] = [];
@@ -54,6 +64,7 @@ export async function startEmulators(
 
   try {
     await lifecycle.waitUntil('the emulators', () => isReady);
+    firestorePid = await getFirestorePid(settings);
     if (startupLines.some((line) => LOAD_FAILURE_LINE.test(line))) {
       throw new StartupError('The Functions emulator could not load dev/functions/index.ts.');
     }

@@ -11,6 +11,14 @@ export interface ProcessGroup {
   stop(): Promise<void>;
 }
 
+export function signalProcessGroup(leaderPid: number | undefined, signal: NodeJS.Signals): void {
+  try {
+    if (leaderPid !== undefined) process.kill(-leaderPid, signal);
+  } catch {
+    // The group has no process left.
+  }
+}
+
 /** Starts `command` in its own process group, so that the launcher decides the order in which processes stop. */
 export function startProcessGroup(command: string, args: string[], options: SpawnOptions): ProcessGroup {
   const child = spawn(command, args, { ...options, detached: true });
@@ -18,18 +26,10 @@ export function startProcessGroup(command: string, args: string[], options: Spaw
     child.once('exit', (exitCode) => resolve(exitCode ?? 1)).once('error', reject);
   });
 
-  function signalGroup(signal: NodeJS.Signals): void {
-    try {
-      if (child.pid !== undefined) process.kill(-child.pid, signal);
-    } catch {
-      // The group has no process left.
-    }
-  }
-
   async function stop(): Promise<void> {
-    signalGroup('SIGTERM');
+    signalProcessGroup(child.pid, 'SIGTERM');
     await Promise.race([exited, sleep(STOP_TIMEOUT_MS, undefined, { ref: false })]);
-    signalGroup('SIGKILL');
+    signalProcessGroup(child.pid, 'SIGKILL');
   }
 
   return { child, exited, stop };
