@@ -3,6 +3,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { listMissingIndexes } from '@/__tests__/support/index-usage';
 import { TestServer } from '@/__tests__/support/test-server';
 import type { SampleTeamOptions } from '@/dev/server/create-sample-team';
+import { isOutcomeUnknown } from '@/functions/src/db/firestore-errors';
 
 const server = new TestServer();
 const started = server.start();
@@ -39,7 +40,9 @@ const commands = {
   getDocuments: async (path: string) =>
     (await firestore.collection(path).get()).docs.map((document) => document.data()),
   async updateDocument(path: string, fields: Record<string, unknown>) {
-    await firestore.doc(path).update(fields);
+    const update = () => firestore.doc(path).update(fields);
+    // The emulator applies a write but answers UNKNOWN if it tries to notify an app that has just disconnected.
+    await update().catch((error: Error) => (isOutcomeUnknown(error) ? update() : Promise.reject(error)));
   },
   async setDocuments(documents: { path: string; data: object }[]) {
     const batch = firestore.batch();
